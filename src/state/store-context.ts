@@ -1,0 +1,11 @@
+import { createContext, use } from 'react';
+
+import type { Store } from './store';
+
+export const StoreContext = createContext<Store | null>(null);
+
+export function useStore(): Store {
+  const store = use(StoreContext);
+  if (!store) throw new Error('useStore was called outside StoreContext');
+  return store;
+}

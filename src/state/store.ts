@@ -1,0 +1,64 @@
+import { QueryClient } from '@tanstack/react-query';
+import { createActor, type Actor } from 'xstate';
+
+import type { Device } from '@/device/device';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { openMigratedConnection } from '@/storage/connection';
+import { createDatabase, type Database, type StorageResult } from '@/storage/database';
+import { loadUnfinishedMatch } from '@/storage/match-reads';
+import { loadSettings } from '@/storage/settings';
+import type { StorageError } from '@/storage/storage-error';
+
+import { liveMatchMachine } from './live-match';
+
+export type { StorageError, StorageResult };
+
+export const SETTINGS_QUERY_KEY = ['settings'] as const;
+
+export type Store = Readonly<{
+  device: Device;
+  database: Database;
+  liveMatch: Actor<typeof liveMatchMachine>;
+  queryClient: QueryClient;
+}>;
+
+function createQueryClient(settings: Settings): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // The default networkMode would pause these local queries while the device is offline.
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
+    },
+  });
+  queryClient.setQueryDefaults(SETTINGS_QUERY_KEY, { gcTime: Infinity });
+  queryClient.setQueryData(SETTINGS_QUERY_KEY, settings);
+  return queryClient;
+}
+
+/** If a statement finds the file corrupt, the database is closed and `onDamage` is called. */
+export function openStore(
+  device: Device,
+  onDamage: (error: StorageError) => void,
+): StorageResult<Store> {
+  return openMigratedConnection(device).andThen((connection) => {
+    const database = createDatabase(connection, (error) => {
+      void database.close().map(() => onDamage(error));
+    });
+    return database
+      .runQuery((sql) => Promise.all([loadUnfinishedMatch(sql), loadSettings(sql)]))
+      .map(([stored, settings]) => ({
+        device,
+        database,
+        liveMatch: createActor(liveMatchMachine, { input: { database, stored } }).start(),
+        queryClient: createQueryClient(settings),
+      }))
+      .orTee(database.close);
+  });
+}
+
+export function getSettings({ queryClient }: Store): Settings {
+  return queryClient.getQueryData(SETTINGS_QUERY_KEY) ?? DEFAULT_SETTINGS;
+}
+
+export function getTimestamp({ device }: Store): string {
+  return device.getTime().toISOString();
+}
