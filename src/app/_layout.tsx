@@ -1,0 +1,1 @@
+export { Navigator as default, navigatorSettings as unstable_settings } from '@/screens/navigator';

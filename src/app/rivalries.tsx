@@ -1,0 +1,1 @@
+export { RivalriesScreen as default } from '@/screens/rivalries/rivalries-screen';

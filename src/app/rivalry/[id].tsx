@@ -1,0 +1,1 @@
+export { RivalryScreen as default } from '@/screens/rivalry/rivalry-screen';

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { memo, useCallback, useState, type ReactNode } from 'react';
+
+import { canUndo } from '@/domain/corrections';
+import type { GameId } from '@/domain/games/catalog';
+import { Header } from '@/ui/header';
+import { IconButton } from '@/ui/icon-button';
+
+import { formatGame, formatSeriesPosition, joinDetails } from '../shared/format';
+import { useSendCommand } from '../shared/use-send-command';
+import { BoardMenu } from './board-menu';
+import { BoardPrompt } from './board-prompt';
+import { getPrompt, type BoardProps } from './board-status';
+
+type BarProps = Readonly<{
+  title: string;
+  subtitle: string;
+  gameType: GameId;
+  target: number;
+  prompt: ReturnType<typeof getPrompt>;
+  isUndoEnabled: boolean;
+  isLocked: boolean;
+  onOpenMenu: () => void;
+}>;
+
+const HeaderBar = memo(function HeaderBar(props: BarProps): ReactNode {
+  const sendCommand = useSendCommand();
+  const actions = (
+    <>
+      {props.prompt && <BoardPrompt prompt={props.prompt} target={props.target} />}
+      <IconButton
+        icon="undo"
+        label="Undo"
+        isRepeatable
+        disabled={!props.isUndoEnabled || props.isLocked}
+        onPress={() => void sendCommand({ type: 'UNDO' })}
+        testID="undo"
+      />
+      <IconButton
+        icon="rules"
+        label="Rules"
+        disabled={props.isLocked}
+        onPress={() => router.navigate(`/rules?game=${props.gameType}`)}
+        testID="board-rules"
+      />
+      <IconButton
+        icon="menu"
+        label="Menu"
+        disabled={props.isLocked}
+        onPress={props.onOpenMenu}
+        testID="board-menu"
+      />
+    </>
+  );
+  return <Header title={props.title} subtitle={props.subtitle} actions={actions} />;
+});
+
+export function BoardHeader({ match, gamesWon }: BoardProps): ReactNode {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openMenu = useCallback(() => setIsMenuOpen(true), []);
+
+  const isLocked = match.status !== 'in_progress';
+  const prompt = getPrompt({ match, gamesWon });
+  const roundNumber = match.rounds.length + (isLocked ? 0 : 1);
+  const seriesPosition =
+    match.series &&
+    gamesWon &&
+    formatSeriesPosition({ ...match.series, gameNumber: gamesWon[1] + gamesWon[2] + 1 });
+
+  return (
+    <>
+      <HeaderBar
+        title={joinDetails(
+          formatGame(match),
+          match.scoring.kind === 'rounds' && `Round ${roundNumber}`,
+        )}
+        subtitle={joinDetails(`First to ${match.target}`, !prompt && seriesPosition)}
+        gameType={match.gameType}
+        target={match.target}
+        prompt={prompt}
+        isUndoEnabled={canUndo(match)}
+        isLocked={isLocked}
+        onOpenMenu={openMenu}
+      />
+      {isMenuOpen && <BoardMenu match={match} onClose={() => setIsMenuOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { isScoredByVisits, type Match } from '@/domain/match';
+import { useGamesWon } from '@/state/queries';
+import { useLiveMatch } from '@/state/use-live-match';
+import { Announcement } from '@/ui/announcement';
+import { ScreenFrame } from '@/ui/screen-frame';
+
+import { MissingScreen } from '../shared/notices';
+import { BoardHeader } from './board-header';
+import { describeBoard, type BoardProps } from './board-status';
+import { CornholeBoard } from './cornhole/cornhole-board';
+import { DartsBoard } from './darts/darts-board';
+import { TapBoard } from './taps/tap-board';
+import { useKeepAwake } from './use-keep-awake';
+import { useWinSheet } from './use-win-sheet';
+
+function BoardBody({ match, gamesWon }: BoardProps): ReactNode {
+  if (isScoredByVisits(match)) return <DartsBoard match={match} />;
+  if (match.scoring.kind === 'rounds') return <CornholeBoard match={match} gamesWon={gamesWon} />;
+  return <TapBoard match={match} gamesWon={gamesWon} />;
+}
+
+function Board({ match }: Readonly<{ match: Match }>): ReactNode {
+  const gamesWon = useGamesWon(match.series);
+  useKeepAwake();
+  useWinSheet();
+  return (
+    <ScreenFrame>
+      <BoardHeader match={match} gamesWon={gamesWon} />
+      <BoardBody match={match} gamesWon={gamesWon} />
+      <Announcement text={describeBoard({ match, gamesWon })} />
+    </ScreenFrame>
+  );
+}
+
+export function BoardScreen(): ReactNode {
+  // A saved or discarded match stays on screen until the navigation away from it completes.
+  const match = useLiveMatch((next) => next !== null);
+  return match ? <Board match={match} /> : <MissingScreen title="No match is being played" />;
+}

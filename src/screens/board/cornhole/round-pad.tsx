@@ -1,0 +1,79 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { cancelPoints, createRound, getDropScore } from '@/domain/games/cornhole';
+import { getSideOrder, type Bags, type Match } from '@/domain/match';
+import type { ByPlayer, Player } from '@/domain/player';
+import { Button } from '@/ui/button';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/input-lock';
+import { MIN_TOUCH_SIZE, SPACE } from '@/ui/theme';
+import { useCooldown } from '@/ui/use-cooldown';
+
+import { formatScore, joinDetails } from '../../shared/format';
+import { useSendCommand } from '../../shared/use-send-command';
+import { BagPicker } from './bag-picker';
+
+const NO_BAGS: ByPlayer<Bags> = { 1: { in: 0, on: 0 }, 2: { in: 0, on: 0 } };
+
+function describeRound(match: Match, bags: ByPlayer<Bags>): string {
+  const { points, scorer, net } = cancelPoints(bags);
+  const totals = formatScore(points, getSideOrder(match)[0]);
+  if (!scorer) return joinDetails(totals, 'Wash');
+  const dropScore = createRound(match, bags).dropped ? getDropScore(match) : null;
+  const outcome = dropScore === null ? `scores ${net}` : `goes over, back to ${dropScore}`;
+  return joinDetails(totals, `${match.names[scorer]} ${outcome}`);
+}
+
+type Props = Readonly<{ match: Match; isLandscape: boolean }>;
+
+export function RoundPad({ match, isLandscape }: Props): ReactNode {
+  const sendCommand = useSendCommand();
+  const [bags, setBags] = useState(NO_BAGS);
+  const [isCoolingDown, startCooldown] = useCooldown(DOUBLE_TAP_INTERVAL_MS);
+  // The second tap of a double tap would enter the cleared pad as a wash.
+  const isDoubleTap = isCoolingDown && bags === NO_BAGS;
+
+  const changeBags = useCallback((player: Player, playerBags: Bags) => {
+    setBags((current) => ({ ...current, [player]: playerBags }));
+  }, []);
+
+  async function enterRound(): Promise<void> {
+    setBags(NO_BAGS);
+    startCooldown();
+    const isRecorded = await sendCommand({ type: 'ADD_ROUND', bags });
+    if (!isRecorded) setBags(bags);
+  }
+
+  return (
+    <View style={[styles.pad, isLandscape && styles.compactPad]}>
+      <View style={[styles.pickers, isLandscape && styles.sideBySide]}>
+        {getSideOrder(match).map((player) => (
+          <BagPicker
+            key={player}
+            player={player}
+            name={match.names[player]}
+            bags={bags[player]}
+            isBelowPanel={isLandscape}
+            onChange={changeBags}
+          />
+        ))}
+      </View>
+      <Button
+        label={describeRound(match, bags)}
+        isRepeatable
+        disabled={isDoubleTap || match.status !== 'in_progress'}
+        onPress={() => void enterRound()}
+        testID="round-enter"
+        style={isLandscape && styles.compactButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { gap: SPACE.s, padding: SPACE.s },
+  compactPad: { gap: SPACE.xs, paddingVertical: SPACE.xs },
+  pickers: { gap: SPACE.s },
+  sideBySide: { flexDirection: 'row' },
+  compactButton: { minHeight: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,27 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useTheme } from '@/ui/theme';
+
+import { CrashScreen } from './failure/crash-screen';
+
+/** `anchor` puts Home beneath a screen that was opened by its URL. */
+export const navigatorSettings = { anchor: 'index', screenErrorBoundary: CrashScreen };
+
+export function Navigator(): ReactNode {
+  const { background } = useTheme();
+  return (
+    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}>
+      {/* A hurried tap that slides must not swipe the board away. */}
+      <Stack.Screen name="board" options={{ gestureEnabled: false }} />
+      <Stack.Screen
+        name="win"
+        options={{
+          presentation: 'transparentModal',
+          animation: 'fade',
+          contentStyle: { backgroundColor: 'transparent' },
+        }}
+      />
+    </Stack>
+  );
+}

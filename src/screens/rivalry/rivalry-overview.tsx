@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GAMES } from '@/domain/games/catalog';
+import { getLeader, type ByPlayer } from '@/domain/player';
+import type { RivalryRecord } from '@/domain/rivalry';
+import { accumulateWins, findRuns, type Run } from '@/domain/timeline';
+import { Card, RowCard } from '@/ui/card';
+import { LinkRow, ValueRow } from '@/ui/rows';
+import { Text } from '@/ui/text';
+import { SPACE } from '@/ui/theme';
+
+import {
+  formatCount,
+  formatScore,
+  formatScoreline,
+  isolateName,
+  joinDetails,
+} from '../shared/format';
+import { LeadChart } from '../shared/lead-chart';
+import { ScoreCard } from '../shared/score-card';
+import { RecentResults } from './recent-results';
+import { RivalryTable } from './rivalry-table';
+
+type Props = Readonly<{ names: ByPlayer<string>; record: RivalryRecord }>;
+
+export const RivalryOverview = memo(function RivalryOverview({ names, record }: Props): ReactNode {
+  const { winners, biggestWin } = record;
+  const timeline = accumulateWins(winners);
+  const wins = timeline.at(-1);
+  if (!wins || !biggestWin) return null;
+
+  const leader = getLeader(wins);
+  const streaks = findRuns(timeline);
+  const formatStreak = ({ player, length }: Run): string =>
+    `${formatCount(length, 'win')} by ${names[player]}`;
+
+  return (
+    <View style={styles.overview}>
+      <RowCard>
+        <ScoreCard names={names} scores={wins} />
+      </RowCard>
+      <Card>
+        <Text preset="strong" role="heading">
+          {leader ? `${isolateName(names[leader])} leads ` : 'Level at '}
+          <Text preset="strong" testID="rivalry-record">
+            {formatScore(wins, leader ?? 1)}
+          </Text>
+        </Text>
+        <LeadChart timeline={timeline} names={names} stepName="match" />
+      </Card>
+      <RowCard>
+        <RecentResults names={names} winners={winners} />
+        <ValueRow
+          label="Current streak"
+          value={formatStreak(streaks.current)}
+          testID="current-streak"
+        />
+        <ValueRow
+          label="Longest streak"
+          value={formatStreak(streaks.longest)}
+          testID="longest-streak"
+        />
+        <LinkRow
+          title="Biggest win"
+          caption={joinDetails(
+            formatScoreline(biggestWin.names, biggestWin.scores),
+            GAMES[biggestWin.gameType].label,
+          )}
+          onPress={() => router.push(`/match/${biggestWin.id}`)}
+          testID="biggest-win"
+        />
+      </RowCard>
+      <RivalryTable names={names} record={record} />
+      <Text preset="strong" role="heading">
+        Their matches
+      </Text>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ overview: { gap: SPACE.l, paddingBottom: SPACE.s } });

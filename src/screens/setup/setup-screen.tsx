@@ -1,0 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { getRematchSetup } from '@/domain/setup';
+import { createBlankForm, createFormFromSetup } from '@/domain/setup-form';
+import { useSavedMatch, useSettings } from '@/state/queries';
+
+import { MatchQueryFallback } from '../shared/notices';
+import { SetupEditor } from './setup-editor';
+
+function RematchSetup({ matchId }: Readonly<{ matchId: string }>): ReactNode {
+  const query = useSavedMatch(matchId);
+  if (!query.data) return <MatchQueryFallback query={query} />;
+  return <SetupEditor initialForm={createFormFromSetup(getRematchSetup(query.data))} />;
+}
+
+export function SetupScreen(): ReactNode {
+  const { rematch } = useLocalSearchParams<{ rematch?: string }>();
+  const { lastGameType, optionsByGame } = useSettings();
+  if (rematch) return <RematchSetup matchId={rematch} />;
+  return <SetupEditor initialForm={createBlankForm(lastGameType, optionsByGame[lastGameType])} />;
+}

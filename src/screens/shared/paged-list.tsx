@@ -1,0 +1,65 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { PagedQuery } from '@/state/use-database-query';
+import { CardRow } from '@/ui/card';
+import { ScrollArea } from '@/ui/scroll-area';
+import { SPACE } from '@/ui/theme';
+
+import { LoadFailure } from './notices';
+
+/** In screen heights before the end. */
+const LOAD_THRESHOLD = 8;
+
+// With it enabled, a row that Undo restores at the top would be inserted above the viewport.
+const VISIBLE_POSITION_OPTIONS = { disabled: true };
+
+type Props<Item> = Readonly<{
+  query: PagedQuery<Item>;
+  getKey: (item: Item) => string;
+  renderRow: (item: Item) => ReactNode;
+  header?: ReactElement;
+  emptyState: ReactNode;
+  /** The list returns to the top whenever this changes. */
+  scrollResetKey?: string;
+}>;
+
+export function PagedList<Item>({
+  query,
+  getKey,
+  renderRow,
+  header,
+  emptyState,
+  scrollResetKey,
+}: Props<Item>): ReactNode {
+  const list = useRef<FlashListRef<Item>>(null);
+  const items = query.data;
+
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [scrollResetKey]);
+
+  if (query.isError) return <LoadFailure query={query} />;
+  if (!items) return null;
+  if (items.length === 0) return <ScrollArea style={styles.empty}>{emptyState}</ScrollArea>;
+  return (
+    <FlashList
+      ref={list}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => (
+        <CardRow isFirst={index === 0} isLast={index === items.length - 1}>
+          {renderRow(item)}
+        </CardRow>
+      )}
+      ListHeaderComponent={header}
+      onEndReached={query.loadNextPage}
+      onEndReachedThreshold={LOAD_THRESHOLD}
+      maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      testID="list"
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: SPACE.l }, empty: { flexGrow: 1 } });

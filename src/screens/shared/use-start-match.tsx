@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from 'react';
+
+import type { Match } from '@/domain/match';
+import type { MatchSetup } from '@/domain/setup';
+import { getLiveMatch, startMatch, type Ending } from '@/state/match-actions';
+import { useStore } from '@/state/store-context';
+import { Button } from '@/ui/button';
+import { Dialog } from '@/ui/dialog';
+
+import { formatPairing, formatScore } from './format';
+import { openAboveHome } from './navigation';
+import { useReportFailure } from './use-report-failure';
+
+type StartMatch = Readonly<{
+  requestStart: (setup: MatchSetup) => Promise<void>;
+  /** Must be rendered: it asks what to do with an unfinished match. */
+  discardDialog: ReactNode;
+}>;
+
+function describeUnfinishedMatch({ names, scores, winner }: Match): string {
+  return winner
+    ? `${names[winner]} won ${formatScore(scores, winner)}, but the match isn't saved yet.`
+    : `${formatPairing(names)} is still going, at ${formatScore(scores)}.`;
+}
+
+export function useStartMatch(): StartMatch {
+  const store = useStore();
+  const reportFailure = useReportFailure();
+  const [conflict, setConflict] = useState<{ setup: MatchSetup; current: Match } | null>(null);
+
+  async function openNewMatch(setup: MatchSetup, ending?: Ending): Promise<void> {
+    const isStarted = await reportFailure(startMatch(store, setup, ending), 'start the match');
+    setConflict(null);
+    if (isStarted) openAboveHome('/board');
+  }
+
+  async function requestStart(setup: MatchSetup): Promise<void> {
+    const current = getLiveMatch(store);
+    if (current) setConflict({ setup, current });
+    else await openNewMatch(setup);
+  }
+
+  const discardDialog = conflict && (
+    <Dialog
+      title="Discard current match?"
+      message={describeUnfinishedMatch(conflict.current)}
+      confirm={{
+        label: 'Discard',
+        variant: 'danger',
+        onPress: () => openNewMatch(conflict.setup, 'DISCARD'),
+      }}
+      onCancel={() => setConflict(null)}
+    >
+      {conflict.current.status === 'won' && (
+        <Button
+          label="Save"
+          onPress={() => openNewMatch(conflict.setup, 'SAVE')}
+          testID="save-current"
+        />
+      )}
+    </Dialog>
+  );
+  return { requestStart, discardDialog };
+}

@@ -1,0 +1,47 @@
+import { router, useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './icon-button';
+import { COMPACT_FONT_SCALE, Text } from './text';
+import { MIN_TOUCH_SIZE } from './theme';
+
+export type HeaderProps = Readonly<{ title: string; subtitle?: string; actions?: ReactNode }>;
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+function BackButton(): ReactNode {
+  // Covered screens stay mounted; only the focused one has the app's back control.
+  const testID = useIsFocused() ? 'back' : undefined;
+  return <IconButton icon="back" label="Back" onPress={goBack} testID={testID} />;
+}
+
+export function Header({ title, subtitle, actions }: HeaderProps): ReactNode {
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+  return (
+    <View style={styles.header}>
+      <BackButton />
+      <View style={styles.titles}>
+        <Text preset="strong" role="heading" style={styles.title} {...textProps}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text preset="caption" testID="subtitle" style={styles.subtitle} {...textProps}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', height: MIN_TOUCH_SIZE },
+  titles: { flex: 1 },
+  title: { lineHeight: 20 },
+  subtitle: { lineHeight: 16 },
+});

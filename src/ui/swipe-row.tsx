@@ -1,0 +1,32 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { createStyleHook } from './theme';
+
+export type SwipeRowProps = Readonly<{
+  /** Identifies the content. The row closes when a list recycles it for another item. */
+  itemId: string;
+  /** Revealed by a swipe to the left. */
+  action: ReactNode;
+  children: ReactNode;
+}>;
+
+export function SwipeRow({ itemId, action, children }: SwipeRowProps): ReactNode {
+  const styles = useStyles();
+  const swipeable = useRef<SwipeableMethods>(null);
+
+  useEffect(() => swipeable.current?.reset(), [itemId]);
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      renderRightActions={() => action}
+      childrenContainerStyle={styles.content}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const useStyles = createStyleHook((theme) => ({ content: { backgroundColor: theme.surface } }));

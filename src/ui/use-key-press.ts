@@ -1,0 +1,28 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
+
+/** Handlers by KeyboardEvent.key. */
+export type KeyHandlers = Readonly<Partial<Record<string, () => void>>>;
+
+/** Binds keys in a browser while the screen is focused and no dialog is open. */
+export function useKeyPress(handlers: KeyHandlers): void {
+  const isFocused = useIsFocused();
+
+  const dispatchKey = useEffectEvent((event: KeyboardEvent) => {
+    const handler = handlers[event.key];
+    const hasModifier = event.altKey || event.ctrlKey || event.metaKey;
+    if (!handler || hasModifier || document.querySelector('[aria-modal]')) return;
+    event.preventDefault();
+    event.stopPropagation();
+    if (!event.repeat) handler();
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !isFocused) return;
+    const listener = (event: KeyboardEvent): void => dispatchKey(event);
+    // Capturing lets a bound Enter take precedence over the focused button.
+    document.addEventListener('keydown', listener, { capture: true });
+    return () => document.removeEventListener('keydown', listener, { capture: true });
+  }, [isFocused]);
+}
