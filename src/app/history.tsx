@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '@/screens/history/history-screen';
+import { createLazyScreen } from '@/screens/lazy-screens';
+
+export default createLazyScreen('HistoryScreen');

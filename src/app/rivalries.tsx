@@ -1,1 +1,3 @@
-export { RivalriesScreen as default } from '@/screens/rivalries/rivalries-screen';
+import { createLazyScreen } from '@/screens/lazy-screens';
+
+export default createLazyScreen('RivalriesScreen');

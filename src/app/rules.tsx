@@ -1,1 +1,3 @@
-export { RulesScreen as default } from '@/screens/rules/rules-screen';
+import { createLazyScreen } from '@/screens/lazy-screens';
+
+export default createLazyScreen('RulesScreen');

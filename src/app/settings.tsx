@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/screens/settings/settings-screen';
+import { createLazyScreen } from '@/screens/lazy-screens';
+
+export default createLazyScreen('SettingsScreen');

@@ -1,15 +1,17 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { useTheme } from '@/ui/theme';
 
 import { CrashScreen } from './failure/crash-screen';
+import { preloadLazyScreens } from './lazy-screens';
 
 /** `anchor` puts Home beneath a screen that was opened by its URL. */
 export const navigatorSettings = { anchor: 'index', screenErrorBoundary: CrashScreen };
 
 export function Navigator(): ReactNode {
   const { background } = useTheme();
+  useEffect(preloadLazyScreens, []);
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}>
       {/* A hurried tap that slides must not swipe the board away. */}

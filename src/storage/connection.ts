@@ -42,7 +42,9 @@ export function closeConnection(connection: Connection): Promise<void> {
 }
 
 /** Opens the device's database and migrates it to the current schema. */
-export function openMigratedConnection(device: Device): ResultAsync<Connection, StorageError> {
+export function openMigratedConnection(
+  device: Pick<Device, 'openConnection'>,
+): ResultAsync<Connection, StorageError> {
   return ResultAsync.fromPromise(device.openConnection(), createStorageError).andThen(
     (connection) => {
       if (connection === 'locked') {

@@ -49,13 +49,8 @@ export function Digits({ value, digitCount, color, testID }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, alignSelf: 'stretch' },
-  digits: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    // On a phone the line extends past the area, where it would take taps from the dead gap.
-    pointerEvents: Platform.OS === 'web' ? 'auto' : 'none',
-  },
+  // The font's line box extends past the digits, where it would take taps from other controls.
+  area: { flex: 1, alignSelf: 'stretch', overflow: 'hidden' },
+  digits: { position: 'absolute', left: 0, right: 0 },
   unmeasured: { opacity: 0 },
 });

@@ -1,15 +1,8 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import type { SwipeRowProps } from './swipe-row-props';
 import { createStyleHook } from './theme';
-
-export type SwipeRowProps = Readonly<{
-  /** Identifies the content. The row closes when a list recycles it for another item. */
-  itemId: string;
-  /** Revealed by a swipe to the left. */
-  action: ReactNode;
-  children: ReactNode;
-}>;
 
 export function SwipeRow({ itemId, action, children }: SwipeRowProps): ReactNode {
   const styles = useStyles();

@@ -1,1 +1,3 @@
-export { MatchDetailScreen as default } from '@/screens/match-detail/match-detail-screen';
+import { createLazyScreen } from '@/screens/lazy-screens';
+
+export default createLazyScreen('MatchDetailScreen');

@@ -1,1 +1,3 @@
-export { RivalryScreen as default } from '@/screens/rivalry/rivalry-screen';
+import { createLazyScreen } from '@/screens/lazy-screens';
+
+export default createLazyScreen('RivalryScreen');

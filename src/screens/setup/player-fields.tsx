@@ -11,7 +11,7 @@ import { SPACE } from '@/ui/theme';
 import { formatRecord } from '../shared/format';
 import { NameFields } from '../shared/name-fields';
 
-const MAX_CHIP_COUNT = 6;
+const MAX_CHIP_COUNT = 5;
 
 type Props = Readonly<{
   names: ByPlayer<string>;

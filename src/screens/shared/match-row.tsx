@@ -5,6 +5,7 @@ import { GAMES } from '@/domain/games/catalog';
 import type { MatchSummary } from '@/domain/history';
 import { LinkRow } from '@/ui/rows';
 import { SwipeRow } from '@/ui/swipe-row';
+import { SWIPE_ACTION_WIDTH } from '@/ui/swipe-row-props';
 import { COMPACT_FONT_SCALE, Text } from '@/ui/text';
 import { createStyleHook, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -57,7 +58,7 @@ export const MatchRow = memo(function MatchRow({
 
 const useStyles = createStyleHook((theme) => ({
   delete: {
-    width: 96,
+    width: SWIPE_ACTION_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: theme.danger,
