@@ -49,13 +49,7 @@ export function OptionButton<Value>({
       style={[styles.option, styles[appearance], isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size={32} color={color} />}
-      <Text
-        preset="label"
-        color={color}
-        isCentered
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.label}
-      >
+      <Text preset="label" color={color} isCentered maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>
@@ -130,5 +124,4 @@ const useStyles = createStyleHook((theme) => ({
     backgroundColor: theme.surface,
   },
   selected: { backgroundColor: theme.primary.background },
-  label: { maxWidth: '100%' },
 }));

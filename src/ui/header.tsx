@@ -6,7 +6,13 @@ import { IconButton } from './icon-button';
 import { COMPACT_FONT_SCALE, Text } from './text';
 import { MIN_TOUCH_SIZE } from './theme';
 
-export type HeaderProps = Readonly<{ title: string; subtitle?: string; actions?: ReactNode }>;
+export type HeaderProps = Readonly<{
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  /** Shrinks the title to make room for more actions. */
+  isCompact?: boolean;
+}>;
 
 export function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -19,13 +25,18 @@ function BackButton(): ReactNode {
   return <IconButton icon="back" label="Back" onPress={goBack} testID={testID} />;
 }
 
-export function Header({ title, subtitle, actions }: HeaderProps): ReactNode {
+export function Header({ title, subtitle, actions, isCompact }: HeaderProps): ReactNode {
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
   return (
     <View style={styles.header}>
       <BackButton />
       <View style={styles.titles}>
-        <Text preset="strong" role="heading" style={styles.title} {...textProps}>
+        <Text
+          preset="strong"
+          role="heading"
+          style={[styles.title, isCompact && styles.compactTitle]}
+          {...textProps}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -43,5 +54,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', height: MIN_TOUCH_SIZE },
   titles: { flex: 1 },
   title: { lineHeight: 20 },
+  compactTitle: { fontSize: 12 },
   subtitle: { lineHeight: 16 },
 });

@@ -21,12 +21,20 @@ export function Text({ preset = 'body', color, isCentered, style, ...props }: Pr
     <NativeText
       maxFontSizeMultiplier={preset === 'display' ? 1 : MAX_FONT_SCALE}
       {...props}
-      style={[styles[preset], isCentered && styles.centered, color ? { color } : null, style]}
+      style={[
+        styles.base,
+        styles[preset],
+        isCentered && styles.centered,
+        color ? { color } : null,
+        style,
+      ]}
     />
   );
 }
 
 const useStyles = createStyleHook((theme) => ({
+  // Lets a browser break a long name, as a phone does.
+  base: { minWidth: 0, maxWidth: '100%' },
   body: { color: theme.text, fontSize: 16, lineHeight: 23 },
   strong: { color: theme.text, fontSize: 16, lineHeight: 23, fontWeight: '700' },
   label: { color: theme.text, fontSize: 14, lineHeight: 19, fontWeight: '600' },

@@ -23,3 +23,7 @@ export const GAMES: Readonly<Record<GameId, GameType>> = {
   darts: { label: 'Darts', defaultTarget: 3, unit: 'legs', rulesMarkdown: DARTS_RULES },
   cornhole: { label: 'Cornhole', defaultTarget: 21, unit: 'points', rulesMarkdown: CORNHOLE_RULES },
 };
+
+export function parseGameId(text: string | undefined): GameId | undefined {
+  return GAME_IDS.find((id) => id === text);
+}

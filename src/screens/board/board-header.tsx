@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { memo, useCallback, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { canUndo } from '@/domain/corrections';
 import type { GameId } from '@/domain/games/catalog';
@@ -11,6 +12,8 @@ import { useSendCommand } from '../shared/use-send-command';
 import { BoardMenu } from './board-menu';
 import { BoardPrompt } from './board-prompt';
 import { getPrompt, type BoardProps } from './board-status';
+
+const MIN_FULL_TITLE_WIDTH = 370;
 
 type BarProps = Readonly<{
   title: string;
@@ -25,6 +28,7 @@ type BarProps = Readonly<{
 
 const HeaderBar = memo(function HeaderBar(props: BarProps): ReactNode {
   const sendCommand = useSendCommand();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH;
   const actions = (
     <>
       {props.prompt && <BoardPrompt prompt={props.prompt} target={props.target} />}
@@ -52,7 +56,14 @@ const HeaderBar = memo(function HeaderBar(props: BarProps): ReactNode {
       />
     </>
   );
-  return <Header title={props.title} subtitle={props.subtitle} actions={actions} />;
+  return (
+    <Header
+      title={props.title}
+      subtitle={props.subtitle}
+      actions={actions}
+      isCompact={isNarrow && props.prompt !== null}
+    />
+  );
 });
 
 export function BoardHeader({ match, gamesWon }: BoardProps): ReactNode {

@@ -50,7 +50,7 @@ const useStyles = createStyleHook((theme) => ({
   button: {
     height: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: SPACE.s,
+    paddingHorizontal: 6,
     borderRadius: RADIUS.control,
     borderWidth: 2,
     borderColor: theme.background,

@@ -1,12 +1,14 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Player } from '@/domain/player';
 import { FittedText } from '@/ui/fitted-text';
 import { Text } from '@/ui/text';
 import { RADIUS, SPACE, type ColorPair } from '@/ui/theme';
 
-const NAME_HEIGHT = 32;
+const MIN_NAME_HEIGHT = 32;
+/** Of the window's shorter side, so that names grow on a tablet. */
+const NAME_HEIGHT_RATIO = 0.08;
 const BADGE_HEIGHT = 26;
 
 export type PlayerHeadingProps = Readonly<{
@@ -49,17 +51,18 @@ export const PlayerHeading = memo(function PlayerHeading({
   colors: { background, foreground },
   isStacked = false,
 }: Props): ReactNode {
+  const { width, height } = useWindowDimensions();
   return (
     <View style={!isStacked && styles.row}>
       <View style={!isStacked && styles.name}>
         <FittedText
           text={name}
-          height={NAME_HEIGHT}
+          height={Math.max(MIN_NAME_HEIGHT, Math.min(width, height) * NAME_HEIGHT_RATIO)}
           color={foreground}
           testID={`player-${player}`}
         />
       </View>
-      <View style={[styles.row, styles.badges]}>
+      <View style={[styles.row, styles.badges, !isStacked && styles.reversed]}>
         {gamesWon !== undefined && (
           <Counter label="Games" count={gamesWon} color={foreground} testID={`games-${player}`} />
         )}
@@ -82,6 +85,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   name: { flex: 1 },
   badges: { height: BADGE_HEIGHT, justifyContent: 'space-between' },
+  // Keeps the counter in place when the turn badge comes and goes.
+  reversed: { flexDirection: 'row-reverse' },
   badge: {
     height: BADGE_HEIGHT,
     justifyContent: 'center',

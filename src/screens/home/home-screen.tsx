@@ -16,6 +16,7 @@ import { useIsLandscape } from '@/ui/use-is-landscape';
 import { formatGame, formatPairing, joinDetails } from '../shared/format';
 import { NewMatchButton } from '../shared/notices';
 import { useStartMatch } from '../shared/use-start-match';
+import { GameShortcuts } from './game-shortcuts';
 import { ResumeCard } from './resume-card';
 import { SeriesCard } from './series-card';
 
@@ -68,7 +69,7 @@ export function HomeScreen(): ReactNode {
       >
         Scorekeeper
       </Text>
-      {liveMatch && <ResumeCard match={liveMatch} />}
+      {liveMatch ? <ResumeCard match={liveMatch} /> : openSeries.length === 0 && <GameShortcuts />}
       {pausedSeries.map((paused) => (
         <SeriesCard
           key={paused.series.id}

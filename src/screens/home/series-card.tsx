@@ -36,6 +36,7 @@ export function SeriesCard({ series, lastGame, gamesWon, onContinue }: Props): R
           variant="secondary"
           onPress={() => setIsConfirming(true)}
           testID="leave-series"
+          style={styles.leave}
         />
         <Button
           label="Continue series"
@@ -58,5 +59,6 @@ export function SeriesCard({ series, lastGame, gamesWon, onContinue }: Props): R
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: SPACE.s },
-  main: { flex: 1 },
+  leave: { flex: 1 },
+  main: { flex: 2 },
 });

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GAME_IDS, GAMES } from '@/domain/games/catalog';
+import { GAME_IDS, GAMES, parseGameId } from '@/domain/games/catalog';
 import { Choice } from '@/ui/choice';
 import { Screen } from '@/ui/screen';
 import { ScrollArea } from '@/ui/scroll-area';
@@ -14,7 +14,7 @@ const TABS = GAME_IDS.map((id) => ({ value: id, label: GAMES[id].label, testID: 
 
 export function RulesScreen(): ReactNode {
   const { game } = useLocalSearchParams<{ game?: string }>();
-  const [gameType, setGameType] = useState(GAME_IDS.find((id) => id === game) ?? GAME_IDS[0]);
+  const [gameType, setGameType] = useState(parseGameId(game) ?? GAME_IDS[0]);
   return (
     <Screen title="Rules" isScrollable={false}>
       <Choice label="Game" role="tab" options={TABS} value={gameType} onChange={setGameType} />

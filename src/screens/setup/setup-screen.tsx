@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { parseGameId } from '@/domain/games/catalog';
 import { getRematchSetup } from '@/domain/setup';
 import { createBlankForm, createFormFromSetup } from '@/domain/setup-form';
 import { useSavedMatch, useSettings } from '@/state/queries';
@@ -15,8 +16,9 @@ function RematchSetup({ matchId }: Readonly<{ matchId: string }>): ReactNode {
 }
 
 export function SetupScreen(): ReactNode {
-  const { rematch } = useLocalSearchParams<{ rematch?: string }>();
+  const { rematch, game } = useLocalSearchParams<{ rematch?: string; game?: string }>();
   const { lastGameType, optionsByGame } = useSettings();
   if (rematch) return <RematchSetup matchId={rematch} />;
-  return <SetupEditor initialForm={createBlankForm(lastGameType, optionsByGame[lastGameType])} />;
+  const gameType = parseGameId(game) ?? lastGameType;
+  return <SetupEditor initialForm={createBlankForm(gameType, optionsByGame[gameType])} />;
 }

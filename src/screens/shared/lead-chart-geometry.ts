@@ -5,6 +5,7 @@ export const CHART_WIDTH = 320;
 export const CHART_HEIGHT = 124;
 
 const PADDING = 6;
+const MIN_LEAD_RANGE = 3;
 const MAX_BAR_COUNT = 64;
 const MAX_SLOT_WIDTH = 48;
 const BAR_TO_SLOT_RATIO = 0.78;
@@ -36,8 +37,9 @@ export function getChartGeometry(timeline: Timeline): ChartGeometry {
   const leads = mapPlayers((player) => groups.map((group) => getLargestLead(group, player)));
   const largestLeads = mapPlayers((player) => Math.max(0, ...leads[player]));
 
-  const scale = (CHART_HEIGHT - 2 * PADDING) / Math.max(1, largestLeads[1] + largestLeads[2]);
-  const axisY = PADDING + largestLeads[1] * scale;
+  const leadRange = Math.max(MIN_LEAD_RANGE, largestLeads[1] + largestLeads[2]);
+  const scale = (CHART_HEIGHT - 2 * PADDING) / leadRange;
+  const axisY = (CHART_HEIGHT + (largestLeads[1] - largestLeads[2]) * scale) / 2;
   const slotWidth = Math.min(MAX_SLOT_WIDTH, CHART_WIDTH / groups.length);
 
   const paths = mapPlayers((player) => {
