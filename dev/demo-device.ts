@@ -1,6 +1,5 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-
 import type { Connection, Device } from '@/device/device';
+import { openExpoConnection } from '@/device/expo-connection';
 import { expoDevice } from '@/device/expo-device';
 import { importBackup } from '@/storage/bulk-data';
 import { openMigratedConnection } from '@/storage/connection';
@@ -17,7 +16,7 @@ export function setWriteFailure(isEnabled: boolean): void {
 }
 
 async function openSampleConnection(): Promise<Connection> {
-  const database = await openDatabaseAsync(':memory:', { useNewConnection: true });
+  const database = await openExpoConnection(':memory:');
   const migration = await openMigratedConnection({
     openConnection: () => Promise.resolve(database),
   });
@@ -26,10 +25,7 @@ async function openSampleConnection(): Promise<Connection> {
   await importBackup(database, { matches, openSeriesIds: [] });
 
   return {
-    execAsync: (source) => database.execAsync(source),
-    runAsync: (source, params) => database.runAsync(source, params),
-    getAllAsync: (source, params) => database.getAllAsync(source, params),
-    closeAsync: () => database.closeAsync(),
+    ...database,
     withTransactionAsync: (task) =>
       database.withTransactionAsync(async () => {
         await task();
@@ -42,5 +38,5 @@ export const demoDevice: Device = {
   ...expoDevice,
   openConnection: openSampleConnection,
   // Every connection is already a new in-memory database.
-  switchToNewDatabase: () => undefined,
+  switchToNewDatabase: () => Promise.resolve(),
 };

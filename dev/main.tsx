@@ -1,12 +1,11 @@
 import '@expo/metro-runtime';
 
+import { Root } from '@/root';
+import { Routes } from '@/routes';
 import { registerRootComponent } from 'expo';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, Switch, Text } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-
-import { Root } from '@/root';
-import { Routes } from '@/routes';
 
 import { demoDevice, setWriteFailure } from './demo-device';
 

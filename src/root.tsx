@@ -19,7 +19,7 @@ function ThemedApp({ children }: Pick<Props, 'children'>): ReactNode {
 
 /** Opens the database on `device`, then renders `children`, which are the routes. */
 export function Root({ device, children }: Props): ReactNode {
-  const { state, retry, startAfresh } = useStartup(device);
+  const { state, retryOpen, openNewDatabase } = useStartup(device);
   const [isFontLoaded, fontError] = useFonts({ [DISPLAY_FONT]: BarlowCondensed_700Bold });
 
   // A browser restyles text when its font arrives; a phone does not.
@@ -29,7 +29,11 @@ export function Root({ device, children }: Props): ReactNode {
   if (state.status === 'failed') {
     return (
       <UiProvider>
-        <DatabaseFailureScreen error={state.error} onRetry={retry} onStartAfresh={startAfresh} />
+        <DatabaseFailureScreen
+          error={state.error}
+          onRetry={retryOpen}
+          onOpenNewDatabase={openNewDatabase}
+        />
       </UiProvider>
     );
   }

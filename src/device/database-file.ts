@@ -1,8 +1,8 @@
 import { File, Paths } from 'expo-file-system';
-import { openDatabaseAsync } from 'expo-sqlite';
 
 import { createDatabaseName, DEFAULT_DATABASE_NAME } from './database-name';
 import type { Connection } from './device';
+import { openExpoConnection } from './expo-connection';
 
 /** The file that names the current database. It exists only after `switchToNewDatabase`. */
 function getNameFile(): File {
@@ -12,9 +12,10 @@ function getNameFile(): File {
 export async function openConnection(): Promise<Connection | 'locked'> {
   const nameFile = getNameFile();
   const storedName = nameFile.exists ? await nameFile.text() : '';
-  return openDatabaseAsync(storedName || DEFAULT_DATABASE_NAME);
+  return openExpoConnection(storedName || DEFAULT_DATABASE_NAME);
 }
 
-export function switchToNewDatabase(): void {
+export function switchToNewDatabase(): Promise<void> {
   getNameFile().write(createDatabaseName());
+  return Promise.resolve();
 }

@@ -1,9 +1,7 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-
 import { createDatabaseName, DEFAULT_DATABASE_NAME } from './database-name';
 import type { Connection } from './device';
+import { openExpoConnection } from './expo-connection';
 
-const NAME_STORAGE_KEY = 'scorekeeper-database-name';
 const TAB_LOCK_NAME = 'scorekeeper-database';
 
 let tabLock: Promise<boolean> | undefined;
@@ -30,20 +28,35 @@ function acquireTabLock(): Promise<boolean> {
   });
 }
 
+/** Has an empty file per later database. localStorage can lose a write to a force-quit. */
+async function getNameDirectory(): Promise<FileSystemDirectoryHandle> {
+  const root = await navigator.storage.getDirectory();
+  return root.getDirectoryHandle('database-names', { create: true });
+}
+
+async function readDatabaseName(): Promise<string> {
+  const names: string[] = [];
+  for await (const name of (await getNameDirectory()).keys()) names.push(name);
+  return names.sort().at(-1) ?? DEFAULT_DATABASE_NAME;
+}
+
 export async function openConnection(): Promise<Connection | 'locked'> {
   if (!isSecureContext) throw new Error('Browser storage requires HTTPS or localhost.');
   // expo-sqlite's worker never retries a failed initialization; only a new page gets a new worker.
   if (hasWorkerFailed) return reloadPage();
   tabLock ??= acquireTabLock();
-  if (!(await tabLock)) return 'locked';
+  const [hasLock, name] = await Promise.all([tabLock, readDatabaseName()]);
+  if (!hasLock) return 'locked';
+  // Firefox prompts for persistent storage; other browsers decide silently.
+  if (!navigator.userAgent.includes('Firefox')) void navigator.storage.persist();
   try {
-    return await openDatabaseAsync(localStorage.getItem(NAME_STORAGE_KEY) ?? DEFAULT_DATABASE_NAME);
+    return await openExpoConnection(name);
   } catch (error) {
     hasWorkerFailed = true;
     throw error;
   }
 }
 
-export function switchToNewDatabase(): void {
-  localStorage.setItem(NAME_STORAGE_KEY, createDatabaseName());
+export async function switchToNewDatabase(): Promise<void> {
+  await (await getNameDirectory()).getFileHandle(createDatabaseName(), { create: true });
 }

@@ -18,7 +18,7 @@ export type Device = Readonly<{
   /** Resolves to 'locked' while another browser tab has the database open. */
   openConnection: () => Promise<Connection | 'locked'>;
   /** Makes `openConnection` use a new, empty file from now on. The current file is kept. */
-  switchToNewDatabase: () => void;
+  switchToNewDatabase: () => Promise<void>;
   getTime: () => Date;
   createId: () => string;
   triggerHaptic: () => void;

@@ -14,8 +14,8 @@ const COLUMNS: Readonly<Record<string, (match: MatchSummary) => string | number>
   'Score 2': (match) => match.scores[2],
   Winner: (match) => match.names[match.winner],
   Target: (match) => match.target,
-  'Series game': (match) => match.seriesPosition?.gameNumber ?? '',
-  'Best of': (match) => match.seriesPosition?.bestOf ?? '',
+  'Series game': (match) => match.series?.gameNumber ?? '',
+  'Best of': (match) => match.series?.bestOf ?? '',
 };
 
 /** Text that a spreadsheet would evaluate (=1+1) or convert (007, 1/2). Excludes timestamps. */

@@ -8,14 +8,14 @@ export const DART_COUNTS = [1, 2, 3] as const;
 export type SeriesLength = (typeof SERIES_LENGTHS)[number];
 export type DartCount = (typeof DART_COUNTS)[number];
 
-export type VisitScoring = Readonly<{
+type VisitScoring = Readonly<{
   kind: 'visits';
   startScore: (typeof START_SCORES)[number];
   doubleOut: boolean;
 }>;
 
 /** `dropScore` is the house rule's score after passing the target; null disables the rule. */
-export type RoundScoring = Readonly<{ kind: 'rounds'; dropScore: number | null }>;
+type RoundScoring = Readonly<{ kind: 'rounds'; dropScore: number | null }>;
 
 export type Scoring = Readonly<{ kind: 'taps' }> | VisitScoring | RoundScoring;
 
@@ -32,7 +32,8 @@ export type Bags = Readonly<{ in: number; on: number }>;
  */
 export type Round = Readonly<{ bags: ByPlayer<Bags>; dropped: boolean }>;
 
-export type Series = Readonly<{ id: string; bestOf: SeriesLength }>;
+/** The series that a match is a game of. `gameNumber` starts at 1. */
+export type Series = Readonly<{ id: string; bestOf: SeriesLength; gameNumber: number }>;
 
 export type Match = Readonly<{
   id: string;

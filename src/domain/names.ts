@@ -5,16 +5,24 @@ import { mapPlayers, PLAYERS, type ByPlayer, type Player } from './player';
 
 const MAX_NAME_LENGTH = 20;
 
+/** Trims, collapses whitespace, and removes the invisible marks that pasted text can carry. */
+export function cleanName(text: string): string {
+  return text
+    .replace(/[\u200B\u200E\u200F\u202A-\u202E]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
 /** Returns the key under which two spellings of a name are equal. Also used for search text. */
 export function getNameKey(name: string): string {
   return (
-    name
-      .normalize('NFKC')
-      .trim()
+    cleanName(name.normalize('NFKC'))
       .toLowerCase()
       // toLowerCase maps Σ by its position in the word, and İ to i plus a combining dot.
       .replaceAll('ς', 'σ')
       .replaceAll('i\u0307', 'i')
+      // iOS types a curly apostrophe where other keyboards type a straight one.
+      .replaceAll('’', "'")
   );
 }
 
@@ -26,15 +34,15 @@ export function getFallbackName(player: Player): string {
   return `Player ${player}`;
 }
 
-/** Trims both names, and replaces a blank one with its fallback. */
+/** Cleans both names, and replaces a blank one with its fallback. */
 export function applyFallbackNames(input: ByPlayer<string>): ByPlayer<string> {
-  return mapPlayers((player) => input[player].trim() || getFallbackName(player));
+  return mapPlayers((player) => cleanName(input[player]) || getFallbackName(player));
 }
 
-/** Returns the user-facing reason why a trimmed `name` is invalid, or null. */
+/** Returns the user-facing reason why a cleaned `name` is invalid, or null. */
 export function findNameError(name: string): string | null {
   if (name === '') return 'Enter a name.';
-  if (/\p{Cc}/u.test(name)) return "A name can't contain tabs or line breaks.";
+  if (/\p{Cc}/u.test(name)) return "A name can't contain control characters.";
   // A grapheme is at least one code unit, so a short string needs no segmentation.
   if (name.length > MAX_NAME_LENGTH && countGraphemes(name) > MAX_NAME_LENGTH) {
     return `A name can have at most ${MAX_NAME_LENGTH} characters.`;

@@ -10,7 +10,7 @@ import { mapPlayers, type ByPlayer, type Player } from './player';
 export type Pair = Readonly<{ lowKey: string; highKey: string }>;
 
 /** A pair as seen from one match. `lowPlayer` is the side that `lowKey` took there. */
-export type Pairing = Pair & Readonly<{ lowPlayer: Player }>;
+type Pairing = Pair & Readonly<{ lowPlayer: Player }>;
 
 export function getPairing(names: ByPlayer<string>): Pairing {
   const keys = mapPlayers((player) => getNameKey(names[player]));

@@ -1,5 +1,5 @@
 import type { GameId } from './games/catalog';
-import type { Match, Scoring, SeriesLength } from './match';
+import type { Match, Scoring, Series, SeriesLength } from './match';
 import { getOpponent, type ByPlayer, type Player } from './player';
 
 export type BestOf = 1 | SeriesLength;
@@ -16,9 +16,19 @@ export type MatchSetup = GameOptions &
     target: number;
     starter: Player;
     sidesSwapped?: boolean;
-    /** Continues this series instead of starting a new one. */
-    seriesId?: string;
+    /** The `series` of the previous game. Without it, a best-of match starts a new series. */
+    previousSeries?: Series | null;
   }>;
+
+function createSeries(
+  { bestOf, previousSeries }: MatchSetup,
+  createId: () => string,
+): Series | null {
+  if (bestOf === 1) return null;
+  if (!previousSeries) return { id: createId(), bestOf, gameNumber: 1 };
+  // After an earlier game is deleted, a series can take more than `bestOf` games.
+  return { ...previousSeries, gameNumber: Math.min(bestOf, previousSeries.gameNumber + 1) };
+}
 
 export function createMatch(setup: MatchSetup, startedAt: string, createId: () => string): Match {
   return {
@@ -36,7 +46,7 @@ export function createMatch(setup: MatchSetup, startedAt: string, createId: () =
     sidesSwapped: setup.sidesSwapped ?? false,
     starter: setup.starter,
     scoring: setup.scoring,
-    series: setup.bestOf === 1 ? null : { id: setup.seriesId ?? createId(), bestOf: setup.bestOf },
+    series: createSeries(setup, createId),
     events: [],
     visits: [],
     rounds: [],
@@ -61,7 +71,7 @@ export function getRematchSetup(match: Match): MatchSetup {
 export function getNextGameSetup(game: Match): MatchSetup {
   return {
     ...getRematchSetup(game),
-    seriesId: game.series?.id,
+    previousSeries: game.series,
     sidesSwapped: game.gameType === 'table_tennis' ? !game.sidesSwapped : game.sidesSwapped,
   };
 }

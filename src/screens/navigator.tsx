@@ -14,7 +14,7 @@ export function Navigator(): ReactNode {
   useEffect(preloadLazyScreens, []);
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}>
-      {/* A hurried tap that slides must not swipe the board away. */}
+      {/* The back gesture would also trigger on a +1 tap that moves sideways. */}
       <Stack.Screen name="board" options={{ gestureEnabled: false }} />
       <Stack.Screen
         name="win"

@@ -5,7 +5,7 @@ import type { ByPlayer } from '@/domain/player';
 import { renameInMatches } from '@/domain/rename';
 import { loadSavedMatch } from '@/storage/match-reads';
 import { deleteMatch, insertMatches } from '@/storage/match-writes';
-import { listGamesOfSeries, listMatchesOfPlayer, updateNames } from '@/storage/player-names';
+import { listMatchesOfPlayer, updateMatchNames, updateNames } from '@/storage/player-names';
 import { closeSeries } from '@/storage/series';
 
 import type { StorageResult, Store } from './store';
@@ -28,19 +28,12 @@ export function leaveSeries(store: Store, seriesId: string): StorageResult<void>
   return writeSavedData(store, (sql) => closeSeries(sql, seriesId));
 }
 
-/** Sets the names of `match`, and of every other game of its series. */
 export function correctNames(
   store: Store,
   match: Match,
   names: ByPlayer<string>,
 ): StorageResult<void> {
-  return writeLiveData(store, async (sql) => {
-    const games = match.series ? await listGamesOfSeries(sql, match.series.id) : [match];
-    await updateNames(
-      sql,
-      games.map(({ id }) => ({ id, names })),
-    );
-  });
+  return writeLiveData(store, (sql) => updateMatchNames(sql, match, names));
 }
 
 /** Counts the matches that a rename would change. The inner error is the count of conflicts. */

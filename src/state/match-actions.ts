@@ -10,10 +10,10 @@ import type { Sql } from '@/storage/sql';
 
 import { selectAcceptsCommands, selectShownMatch } from './live-match';
 import { getSettings, getTimestamp, type StorageResult, type Store } from './store';
-import { enqueueWrite, writeLiveData } from './writes';
+import { enqueueWrite, refetchAfter, writeLiveData } from './writes';
 
-export type Ending = 'SAVE' | 'DISCARD';
-export type BoardCommand = Exclude<MatchCommand, { type: Ending }>;
+export type EndCommand = 'SAVE' | 'DISCARD';
+export type BoardCommand = Exclude<MatchCommand, { type: EndCommand }>;
 
 const SCORING_COMMAND_TYPES: readonly BoardCommand['type'][] = [
   'SCORE',
@@ -37,32 +37,38 @@ export function sendCommand(store: Store, command: BoardCommand): StorageResult<
   if (SCORING_COMMAND_TYPES.includes(command.type) && getSettings(store).hapticsEnabled) {
     store.device.triggerHaptic();
   }
-  return enqueueWrite(store, {
+  const result = enqueueWrite(store, {
     optimisticMatch: next,
     task: async (sql) => {
       await updateMatch(sql, shown, next);
       return next;
     },
   });
+  // An edit also renames the saved games of the series.
+  return command.type === 'EDIT' ? refetchAfter(store, result) : result;
 }
 
-async function applyEnding(sql: Sql, ending: Ending, at: string): Promise<void> {
+async function applyEndCommand(sql: Sql, endCommand: EndCommand, at: string): Promise<void> {
   const match = await loadUnfinishedMatch(sql);
-  const next = match && applyCommand(match, { type: ending }, at);
+  const next = match && applyCommand(match, { type: endCommand }, at);
   if (!next) return;
-  await (ending === 'SAVE' ? updateMatch(sql, match, next) : deleteMatch(sql, match.id));
+  await (endCommand === 'SAVE' ? updateMatch(sql, match, next) : deleteMatch(sql, match.id));
 }
 
-export function endMatch(store: Store, ending: Ending): StorageResult<void> {
-  return writeLiveData(store, (sql) => applyEnding(sql, ending, getTimestamp(store)));
+export function endMatch(store: Store, endCommand: EndCommand): StorageResult<void> {
+  return writeLiveData(store, (sql) => applyEndCommand(sql, endCommand, getTimestamp(store)));
 }
 
-/** Starts a match. An unfinished one needs an `ending`, which is part of the same transaction. */
-export function startMatch(store: Store, setup: MatchSetup, ending?: Ending): StorageResult<void> {
+/** Starts a match. An unfinished one needs an `endCommand`, which is part of the same transaction. */
+export function startMatch(
+  store: Store,
+  setup: MatchSetup,
+  endCommand?: EndCommand,
+): StorageResult<void> {
   const { gameType, scoring, bestOf } = setup;
   const match = createMatch(setup, getTimestamp(store), store.device.createId);
   return writeLiveData(store, async (sql) => {
-    if (ending) await applyEnding(sql, ending, match.startedAt);
+    if (endCommand) await applyEndCommand(sql, endCommand, match.startedAt);
     await insertMatches(sql, [match], match.series ? [match.series.id] : []);
     const { optionsByGame } = await loadSettings(sql);
     await updateSettings(sql, {

@@ -34,14 +34,14 @@ function createQueryClient(settings: Settings): QueryClient {
   return queryClient;
 }
 
-/** If a statement finds the file corrupt, the database is closed and `onDamage` is called. */
+/** If a statement finds the file corrupt, the database is closed and `onCorruption` is called. */
 export function openStore(
   device: Device,
-  onDamage: (error: StorageError) => void,
+  onCorruption: (error: StorageError) => void,
 ): StorageResult<Store> {
   return openMigratedConnection(device).andThen((connection) => {
     const database = createDatabase(connection, (error) => {
-      void database.close().map(() => onDamage(error));
+      void database.close().map(() => onCorruption(error));
     });
     return database
       .runQuery((sql) => Promise.all([loadUnfinishedMatch(sql), loadSettings(sql)]))

@@ -7,7 +7,7 @@ import type { Sql } from '@/storage/sql';
 import type { Store } from './store';
 import { useStore } from './store-context';
 
-/** The first page is about two screens, to open quickly; later pages must outrun a fling. */
+/** A small first page opens quickly; larger later pages need fewer queries while scrolling. */
 const FIRST_PAGE_SIZE = 40;
 const PAGE_SIZE = 150;
 

@@ -10,7 +10,11 @@ type StartupState =
   | Readonly<{ status: 'ready'; store: Store }>
   | Readonly<{ status: 'failed'; error: StorageError }>;
 
-type Startup = Readonly<{ state: StartupState; retry: () => void; startAfresh: () => void }>;
+type Startup = Readonly<{
+  state: StartupState;
+  retryOpen: () => void;
+  openNewDatabase: () => Promise<void>;
+}>;
 
 export function useStartup(device: Device): Startup {
   const [state, setState] = useState<StartupState>({ status: 'opening' });
@@ -25,16 +29,18 @@ export function useStartup(device: Device): Startup {
     );
   }, [device, isOpening]);
 
-  return {
-    state,
-    retry: () => setState({ status: 'opening' }),
-    startAfresh: () => {
-      try {
-        device.switchToNewDatabase();
-        setState({ status: 'opening' });
-      } catch (cause) {
-        setState({ status: 'failed', error: createStorageError(cause) });
-      }
-    },
-  };
+  function retryOpen(): void {
+    setState({ status: 'opening' });
+  }
+
+  async function openNewDatabase(): Promise<void> {
+    try {
+      await device.switchToNewDatabase();
+      retryOpen();
+    } catch (cause) {
+      setState({ status: 'failed', error: createStorageError(cause) });
+    }
+  }
+
+  return { state, retryOpen, openNewDatabase };
 }

@@ -16,7 +16,10 @@ export function enqueueWrite(
 }
 
 /** Refetches after a failure too, because a commit can report failure after reaching the disk. */
-function refetchAfter<T>({ queryClient }: Store, result: StorageResult<T>): StorageResult<T> {
+export function refetchAfter<T>(
+  { queryClient }: Store,
+  result: StorageResult<T>,
+): StorageResult<T> {
   const refetchQueries = (): void => void queryClient.invalidateQueries();
   return result.andTee(refetchQueries).orTee(refetchQueries);
 }

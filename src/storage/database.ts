@@ -21,14 +21,14 @@ export type Database = Readonly<{
  */
 export function createDatabase(
   connection: Connection,
-  onDamage: (error: StorageError) => void,
+  onCorruption: (error: StorageError) => void,
 ): Database {
   let lastTask: Promise<unknown> = Promise.resolve();
 
   function enqueueTask<T>(task: Task<T>): StorageResult<T> {
     const promise = lastTask.then(() => task(connection));
     const result = ResultAsync.fromPromise(promise, createStorageError).orTee((error) => {
-      if (error.kind === 'damaged') onDamage(error);
+      if (error.kind === 'corrupt') onCorruption(error);
     });
     lastTask = Promise.resolve(result);
     return result;

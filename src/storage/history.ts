@@ -1,21 +1,20 @@
 import type { SqlValue } from '@/device/device';
 import type { HistoryFilter, MatchSummary } from '@/domain/history';
-import type { SeriesLength } from '@/domain/match';
+import type { Series } from '@/domain/match';
 import { getNameKey } from '@/domain/names';
 
-import { NEWEST_FIRST } from './match-reads';
+import { NEWEST_FIRST, SERIES_JSON } from './match-reads';
 import type { Sql } from './sql';
 
 /** SQLite treats a negative LIMIT as unbounded. */
 const NO_LIMIT = -1;
 
-type SummaryRow = Omit<MatchSummary, 'names' | 'scores' | 'seriesPosition'> & {
+type SummaryRow = Omit<MatchSummary, 'names' | 'scores' | 'series'> & {
   player1Name: string;
   player2Name: string;
   score1: number;
   score2: number;
-  bestOf: SeriesLength | null;
-  gameNumber: number;
+  series: string | null;
 };
 
 async function selectSummaries(
@@ -25,20 +24,15 @@ async function selectSummaries(
 ): Promise<MatchSummary[]> {
   const rows = await sql.getAllAsync<SummaryRow>(
     `SELECT id, gameType, player1Name, player2Name, score1, score2, target, winner,
-       startedAt, endedAt, updatedAt,
-       (SELECT bestOf FROM series WHERE series.id = seriesId) AS bestOf,
-       (SELECT count(*) FROM match AS game
-        WHERE game.seriesId = match.seriesId AND game.status = 'saved'
-          AND (game.endedAt, game.updatedAt, game.id) <= (match.endedAt, match.updatedAt, match.id)
-       ) AS gameNumber
+       startedAt, endedAt, updatedAt, ${SERIES_JSON} AS series
      FROM match WHERE ${condition}`,
     params,
   );
-  return rows.map(({ player1Name, player2Name, score1, score2, bestOf, gameNumber, ...row }) => ({
+  return rows.map(({ player1Name, player2Name, score1, score2, series, ...row }) => ({
     ...row,
     names: { 1: player1Name, 2: player2Name },
     scores: { 1: score1, 2: score2 },
-    seriesPosition: bestOf === null ? null : { gameNumber, bestOf },
+    series: series === null ? null : (JSON.parse(series) as Series),
   }));
 }
 

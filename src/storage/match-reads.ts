@@ -7,29 +7,38 @@ import type { Sql } from './sql';
 /** History's order. `id` makes it total, which keyset pagination requires. */
 export const NEWEST_FIRST = 'endedAt DESC, updatedAt DESC, id DESC';
 
+/** Serializes the Series of the current `match` row. NULL if it has none. */
+export const SERIES_JSON = `(
+  SELECT json_object('id', id, 'bestOf', bestOf, 'gameNumber', gameNumber)
+  FROM series WHERE id = seriesId
+)`;
+
 function formatJsonBoolean(column: string): string {
   return `json(iif(${column}, 'true', 'false'))`;
 }
 
-/** Serializes the current `match` row with its child rows as a MatchRecord. */
+/**
+ * Serializes the current `match` row with its child rows as a MatchRecord, which is also the
+ * backup format. Without json(), newer SQLite versions quote a subquery's result as a string.
+ */
 const MATCH_RECORD_JSON = `json_object(
   'id', id, 'gameType', gameType, 'player1Name', player1Name, 'player2Name', player2Name,
   'target', target, 'score1', score1, 'score2', score2, 'status', status, 'winner', winner,
   'sidesSwapped', ${formatJsonBoolean('sidesSwapped')},
   'startedAt', startedAt, 'endedAt', endedAt, 'updatedAt', updatedAt,
   'startingTarget', startingTarget, 'starter', starter, 'scoring', json(scoring),
-  'series', (SELECT json_object('id', id, 'bestOf', bestOf) FROM series WHERE id = seriesId),
-  'events', (
+  'series', json(${SERIES_JSON}),
+  'events', json((
     SELECT json_group_array(json_object('player', player, 'delta', delta, 'at', at) ORDER BY id)
     FROM score_event WHERE matchId = match.id
-  ),
-  'visits', (
+  )),
+  'visits', json((
     SELECT json_group_array(json_object(
       'player', player, 'scored', scored, 'darts', darts, 'bust', ${formatJsonBoolean('bust')}
     ) ORDER BY position)
     FROM visit WHERE matchId = match.id
-  ),
-  'rounds', (
+  )),
+  'rounds', json((
     SELECT json_group_array(json_object(
       'bags', json_object(
         '1', json_object('in', in1, 'on', on1), '2', json_object('in', in2, 'on', on2)
@@ -37,7 +46,7 @@ const MATCH_RECORD_JSON = `json_object(
       'dropped', ${formatJsonBoolean('dropped')}
     ) ORDER BY position)
     FROM round WHERE matchId = match.id
-  )
+  ))
 )`;
 
 /** Returns the serialized MatchRecord of each match that satisfies the SQL `condition`. */

@@ -1,6 +1,6 @@
 import type { Match } from '@/domain/match';
 
-import { getNameColumns } from './player-names';
+import { getNameColumns, updateMatchNames } from './player-names';
 import { closeDecidedSeries, insertSeries } from './series';
 import { insertRows, updateRows, type Row, type Sql } from './sql';
 
@@ -22,6 +22,7 @@ function createMatchRow(match: Match): Row & { id: string } {
     starter: match.starter,
     scoring: JSON.stringify(match.scoring),
     seriesId: match.series?.id ?? null,
+    gameNumber: match.series?.gameNumber ?? null,
   };
 }
 
@@ -96,6 +97,7 @@ export async function updateMatch(sql: Sql, stored: Match, next: Match): Promise
   if (next.rounds.length < stored.rounds.length) {
     await deleteEntry(sql, 'round', next.id, next.rounds.length);
   }
+  if (next.names !== stored.names) await updateMatchNames(sql, next, next.names);
   if (next.status === 'saved') await closeDecidedSeries(sql);
 }
 

@@ -31,6 +31,7 @@ export const MIGRATIONS: readonly string[] = [
     starter INTEGER NOT NULL CHECK (starter IN (1, 2)),
     scoring TEXT NOT NULL CHECK (json_valid(scoring)),
     seriesId TEXT REFERENCES series (id),
+    gameNumber INTEGER CHECK ((gameNumber IS NULL) = (seriesId IS NULL)),
     CHECK ((status = 'in_progress') = (winner IS NULL)),
     CHECK ((status = 'in_progress') = (endedAt IS NULL))
   ) STRICT;

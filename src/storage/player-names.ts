@@ -1,3 +1,4 @@
+import type { Match } from '@/domain/match';
 import { getFallbackName, getNameKey } from '@/domain/names';
 import { PLAYERS, type ByPlayer } from '@/domain/player';
 import type { MatchNames } from '@/domain/rename';
@@ -45,12 +46,20 @@ export function listMatchesOfPlayer(sql: Sql, name: string): Promise<MatchNames[
   return selectNames(sql, '? IN (lowKey, highKey)', getNameKey(name));
 }
 
-/** Lists every game of a series, including an unfinished one. */
-export function listGamesOfSeries(sql: Sql, seriesId: string): Promise<MatchNames[]> {
-  return selectNames(sql, 'seriesId = ?', seriesId);
-}
-
 export function updateNames(sql: Sql, matches: readonly MatchNames[]): Promise<void> {
   const rows = matches.map(({ id, names }) => ({ id, ...getNameColumns(names) }));
   return updateRows(sql, 'match', rows);
+}
+
+/** Sets the names of `match`, and of every other game of its series. */
+export async function updateMatchNames(
+  sql: Sql,
+  match: Match,
+  names: ByPlayer<string>,
+): Promise<void> {
+  const games = match.series ? await selectNames(sql, 'seriesId = ?', match.series.id) : [match];
+  await updateNames(
+    sql,
+    games.map(({ id }) => ({ id, names })),
+  );
 }

@@ -12,20 +12,21 @@ import {
 
 import { loadSummary } from './history';
 import { NEWEST_FIRST, selectMatches } from './match-reads';
+import { HAS_SERIES_MAJORITY } from './series';
 import { selectRow, type Sql } from './sql';
 
 /**
  * The pair's saved matches, for the parameters of `getPairParams`. `isMirrored` is true where the
- * players took the opposite sides to `names`, and `victor` is the winner's index in `names`.
+ * players took the opposite sides to `names`, and `pairWinner` is the winner's index in `names`.
  */
 const WITH_PAIR_MATCHES = `WITH pair_match AS (
   SELECT id, endedAt, updatedAt, gameType, seriesId, abs(score1 - score2) AS margin,
-    lowPlayer <> ?3 AS isMirrored, iif(lowPlayer = ?3, winner, 3 - winner) AS victor
+    lowPlayer <> ?3 AS isMirrored, iif(lowPlayer = ?3, winner, 3 - winner) AS pairWinner
   FROM match INDEXED BY match_by_pair WHERE status = 'saved' AND lowKey = ?1 AND highKey = ?2
 )`;
 
 const WIN_COUNTS = `
-  count(*) FILTER (WHERE victor = 1) AS "1", count(*) FILTER (WHERE victor = 2) AS "2"`;
+  count(*) FILTER (WHERE pairWinner = 1) AS "1", count(*) FILTER (WHERE pairWinner = 2) AS "2"`;
 
 function getPairParams(names: ByPlayer<string>): SqlValue[] {
   const { lowKey, highKey, lowPlayer } = getPairing(names);
@@ -79,8 +80,8 @@ export async function loadRivalryRecord(sql: Sql, names: ByPlayer<string>): Prom
   }>(
     sql,
     `SELECT
-       (${WITH_PAIR_MATCHES} SELECT group_concat(victor, '')
-        FROM (SELECT victor FROM pair_match ORDER BY endedAt, updatedAt, id)) AS winners,
+       (${WITH_PAIR_MATCHES} SELECT group_concat(pairWinner, '')
+        FROM (SELECT pairWinner FROM pair_match ORDER BY endedAt, updatedAt, id)) AS winners,
        (${WITH_PAIR_MATCHES} SELECT id FROM pair_match
         ORDER BY margin DESC, ${NEWEST_FIRST} LIMIT 1) AS biggestWinId`,
     params,
@@ -92,8 +93,8 @@ export async function loadRivalryRecord(sql: Sql, names: ByPlayer<string>): Prom
   const seriesWins = await selectRow<ByPlayer<number>>(
     sql,
     `${WITH_PAIR_MATCHES} SELECT ${WIN_COUNTS} FROM (
-       SELECT victor FROM pair_match WHERE seriesId IS NOT NULL GROUP BY seriesId, victor
-       HAVING count(*) * 2 > (SELECT bestOf FROM series WHERE series.id = seriesId)
+       SELECT pairWinner FROM pair_match WHERE seriesId IS NOT NULL GROUP BY seriesId, pairWinner
+       HAVING ${HAS_SERIES_MAJORITY}
      )`,
     params,
   );

@@ -6,6 +6,9 @@ import { insertRows, selectRow, type Sql } from './sql';
 
 export type OpenSeries = Readonly<{ series: Series; lastGame: Match; gamesWon: ByPlayer<number> }>;
 
+/** SQL for findSeriesWinner, over a group of one player's wins in the series `seriesId`. */
+export const HAS_SERIES_MAJORITY = 'count(*) * 2 > (SELECT bestOf FROM series WHERE id = seriesId)';
+
 /** Leaves an existing series unchanged, so that a finished or left one never reopens. */
 export function insertSeries(
   sql: Sql,
@@ -28,7 +31,7 @@ export function closeDecidedSeries(sql: Sql): Promise<void> {
   return sql.execAsync(`
     UPDATE series SET isOpen = 0 WHERE isOpen = 1 AND EXISTS (
       SELECT 1 FROM match WHERE seriesId = series.id AND status = 'saved'
-      GROUP BY winner HAVING count(*) * 2 > bestOf
+      GROUP BY winner HAVING ${HAS_SERIES_MAJORITY}
     )`);
 }
 

@@ -1,5 +1,5 @@
 export type StorageError = Readonly<{
-  kind: 'damaged' | 'newer_version' | 'locked' | 'failed';
+  kind: 'corrupt' | 'newer_version' | 'locked' | 'failed';
   /** Technical detail. After a failed transaction it may describe the rollback, not the cause. */
   message: string;
 }>;
@@ -9,5 +9,5 @@ const CORRUPTION_PATTERN = /disk image is malformed|malformed database schema|no
 
 export function createStorageError(cause: unknown): StorageError {
   const message = cause instanceof Error ? cause.message : String(cause);
-  return { kind: CORRUPTION_PATTERN.test(message) ? 'damaged' : 'failed', message };
+  return { kind: CORRUPTION_PATTERN.test(message) ? 'corrupt' : 'failed', message };
 }

@@ -20,6 +20,11 @@ type Props = Readonly<{
   testID?: string;
 }>;
 
+/** Returns the `digitCount` that fits all `values`: at least 2, so that 9 and 10 are the same size. */
+export function getDigitCount(values: Readonly<Record<number, number>>): number {
+  return String(Math.max(10, ...Object.values(values))).length;
+}
+
 function getDigitStyle({ width, height }: Size, digitCount: number): TextStyle {
   const fontSize = Math.max(
     1,

@@ -1,13 +1,13 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from './announcement';
 import { Text } from './text';
 import { createStyleHook, RADIUS, SPACE, useTheme } from './theme';
-import { useAnnouncement } from './announcement';
 
 type LabelProps = Readonly<{ label: string; dotColor?: string }>;
 
-export function FieldLabel({ label, dotColor }: LabelProps): ReactNode {
+function FieldLabel({ label, dotColor }: LabelProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.labelRow}>

@@ -1,8 +1,9 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './icon-button';
+import { goBack } from './navigation';
 import { COMPACT_FONT_SCALE, Text } from './text';
 import { MIN_TOUCH_SIZE } from './theme';
 
@@ -13,11 +14,6 @@ export type HeaderProps = Readonly<{
   /** Shrinks the title to make room for more actions. */
   isCompact?: boolean;
 }>;
-
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 function BackButton(): ReactNode {
   // Covered screens stay mounted; only the focused one has the app's back control.
@@ -32,7 +28,7 @@ export function Header({ title, subtitle, actions, isCompact }: HeaderProps): Re
       <BackButton />
       <View style={styles.titles}>
         <Text
-          preset="strong"
+          preset="label"
           role="heading"
           style={[styles.title, isCompact && styles.compactTitle]}
           {...textProps}
@@ -40,7 +36,7 @@ export function Header({ title, subtitle, actions, isCompact }: HeaderProps): Re
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text preset="caption" testID="subtitle" style={styles.subtitle} {...textProps}>
+          <Text preset="caption" testID="subtitle" {...textProps}>
             {subtitle}
           </Text>
         )}
@@ -53,7 +49,6 @@ export function Header({ title, subtitle, actions, isCompact }: HeaderProps): Re
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', height: MIN_TOUCH_SIZE },
   titles: { flex: 1 },
-  title: { lineHeight: 20 },
+  title: { fontSize: 16, fontWeight: '700' },
   compactTitle: { fontSize: 12 },
-  subtitle: { lineHeight: 16 },
 });

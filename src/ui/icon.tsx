@@ -12,7 +12,8 @@ function drawCircle(x: number, y: number, radius: number): string {
 const ICON_PATHS = {
   back: 'M15 5l-7 7 7 7',
   forward: 'M9.5 6.5L15 12l-5.5 5.5',
-  close: 'M6 6l12 12M18 6L6 18',
+  plusOne: 'M3.5 12h8M7.5 8v8M15.5 7.5L19 5v14',
+  minusOne: 'M3.5 12h8M15.5 7.5L19 5v14',
   undo: 'M8.5 5L4 9.5 8.5 14M4 9.5h10.5a5 5 0 0 1 0 10H11',
   rules: 'M12 7c-1-1.5-2.5-2-4-2H3v13h5c1.5 0 3 .5 4 2 1-1.5 2.5-2 4-2h5V5h-5c-1.5 0-3 .5-4 2v13',
   menu: drawCircle(12, 5, 0.9) + drawCircle(12, 12, 0.9) + drawCircle(12, 19, 0.9),
@@ -29,9 +30,14 @@ const ICON_PATHS = {
 
 export type IconName = keyof typeof ICON_PATHS;
 
-type Props = Readonly<{ name: IconName; size?: number; color?: string }>;
+type Props = Readonly<{ name: IconName; size?: number; color?: string; strokeWidth?: number }>;
 
-export const Icon = memo(function Icon({ name, size = 24, color }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  color,
+  strokeWidth = 2,
+}: Props): ReactNode {
   const theme = useTheme();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
@@ -39,7 +45,7 @@ export const Icon = memo(function Icon({ name, size = 24, color }: Props): React
         d={ICON_PATHS[name]}
         fill="none"
         stroke={color ?? theme.text}
-        strokeWidth={2}
+        strokeWidth={strokeWidth}
         strokeLinecap="round"
         strokeLinejoin="round"
       />

@@ -1,5 +1,5 @@
-import { createContext, use, type ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { createContext, use, useEffect, type ReactNode } from 'react';
+import { BackHandler, Modal, Platform } from 'react-native';
 
 const IsInModalContext = createContext(false);
 
@@ -26,8 +26,16 @@ export function ModalWindow({ label, onClose, children }: Props): ReactNode {
   );
 }
 
-/** For a route with a modal presentation, which on a phone already has a window of its own. */
-export function RouteModal(props: Props): ReactNode {
-  if (Platform.OS === 'web') return <ModalWindow {...props} />;
-  return <IsInModalContext value>{props.children}</IsInModalContext>;
+/** A route with a modal presentation already has a window of its own on a phone. */
+function NativeRouteModal({ onClose, children }: Props): ReactNode {
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+  return <IsInModalContext value>{children}</IsInModalContext>;
 }
+
+export const RouteModal = Platform.OS === 'web' ? ModalWindow : NativeRouteModal;

@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
   compact: { minHeight: 46 },
   main: { flex: 1 },
   title: { fontWeight: '500' },
-  label: { flexGrow: 1, maxWidth: '60%', marginRight: 'auto' },
+  label: { flexShrink: 0, maxWidth: '60%', marginRight: 'auto' },
   value: { flexShrink: 1, textAlign: 'right' },
   indicator: { pointerEvents: 'none' },
 });

@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from './theme';
-import { ToastOutlet } from './toast';
 
-/** The background, safe area and toasts that every route has. */
+/** The background and safe area that every route has. */
 export function ScreenFrame({ children }: Readonly<{ children: ReactNode }>): ReactNode {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -20,7 +19,6 @@ export function ScreenFrame({ children }: Readonly<{ children: ReactNode }>): Re
   return (
     <View aria-hidden={!isFocused} style={[styles.frame, padding]}>
       {children}
-      {isFocused && <ToastOutlet />}
     </View>
   );
 }

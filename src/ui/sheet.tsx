@@ -50,7 +50,7 @@ export function Sheet({
       >
         {children}
       </View>
-      <ToastOutlet edge="top" />
+      <ToastOutlet position={{ top: top + SPACE.s }} />
     </KeyboardAvoidingView>
   );
 }

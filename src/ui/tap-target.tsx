@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useIsInputLocked } from './input-lock';
@@ -41,8 +41,10 @@ export function TapTarget({
     'aria-disabled': !isEnabled,
     // VoiceOver calls onAccessibilityTap; TalkBack performs the `activate` action.
     onAccessibilityTap: activateControl,
-    accessibilityActions: [{ name: 'activate' }],
-    onAccessibilityAction: activateControl,
+    accessibilityActions: Platform.OS === 'android' ? [{ name: 'activate' }] : [],
+    onAccessibilityAction: ({ nativeEvent }) => {
+      if (nativeEvent.actionName === 'activate') activateControl?.();
+    },
   };
 
   return (

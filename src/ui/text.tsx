@@ -19,7 +19,9 @@ export function Text({ preset = 'body', color, isCentered, style, ...props }: Pr
   const styles = useStyles();
   return (
     <NativeText
-      maxFontSizeMultiplier={preset === 'display' ? 1 : MAX_FONT_SCALE}
+      // Display text is already sized to the space it has.
+      allowFontScaling={preset !== 'display'}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         styles.base,
@@ -37,8 +39,9 @@ const useStyles = createStyleHook((theme) => ({
   base: { minWidth: 0, maxWidth: '100%' },
   body: { color: theme.text, fontSize: 16, lineHeight: 23 },
   strong: { color: theme.text, fontSize: 16, lineHeight: 23, fontWeight: '700' },
-  label: { color: theme.text, fontSize: 14, lineHeight: 19, fontWeight: '600' },
-  caption: { color: theme.mutedText, fontSize: 13, lineHeight: 18 },
+  // No lineHeight on these two: Android scales it past maxFontSizeMultiplier.
+  label: { color: theme.text, fontSize: 14, fontWeight: '600' },
+  caption: { color: theme.mutedText, fontSize: 13 },
   heading: { color: theme.text, fontSize: 20, lineHeight: 26, fontWeight: '700' },
   display: { color: theme.text, fontFamily: DISPLAY_FONT, fontSize: 28, includeFontPadding: false },
   error: { color: theme.danger, fontSize: 14, lineHeight: 19, fontWeight: '600' },

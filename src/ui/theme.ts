@@ -71,8 +71,8 @@ export const THEMES: Readonly<Record<Theme['scheme'], Theme>> = {
     panel: LIGHT_PANELS,
     panelGap: 0,
     idlePanel: {
-      1: { background: WHITE, foreground: '#6B4700' },
-      2: { background: WHITE, foreground: BLUE },
+      1: { background: '#FFF6E0', foreground: NEAR_BLACK },
+      2: { background: '#E8EEFF', foreground: BLUE },
     },
     accent: LIGHT_PANELS,
   },

@@ -1,15 +1,12 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useId, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from './announcement';
 import { Text } from './text';
 import { createStyleHook, MAX_CONTENT_WIDTH, RADIUS, SPACE, useTheme } from './theme';
 import { useToastState, type Toast } from './toast-context';
 import { Touchable } from './touchable';
-
-/** Keeps toasts clear of a screen's main button. */
-const FOOTER_CLEARANCE = 76;
 
 function ToastView({ toast }: Readonly<{ toast: Toast }>): ReactNode {
   const colors = useTheme().toast;
@@ -39,24 +36,29 @@ function ToastView({ toast }: Readonly<{ toast: Toast }>): ReactNode {
   );
 }
 
+/** `position` is relative to the parent view. The default is just inside its bottom edge. */
+type OutletProps = Readonly<{ position?: { top: number } | { bottom: number } }>;
+
 /** Each screen and sheet has an outlet, because a native modal covers everything outside it. */
-export function ToastOutlet({ edge = 'bottom' }: Readonly<{ edge?: 'top' | 'bottom' }>): ReactNode {
+export function ToastOutlet({ position }: OutletProps): ReactNode {
   const id = useId();
   const styles = useStyles();
-  const { top, right, bottom, left } = useSafeAreaInsets();
   const { toasts, activeOutletId, registerOutlet } = useToastState();
 
   useEffect(() => registerOutlet(id), [id, registerOutlet]);
 
   if (id !== activeOutletId || toasts.length === 0) return null;
-  const position = edge === 'top' ? { top: top + SPACE.s } : { bottom: bottom + FOOTER_CLEARANCE };
   return (
-    <View style={[styles.outlet, { left, right }, position]}>
+    <View style={[styles.outlet, position ?? { bottom: SPACE.m }]}>
       {toasts.map((toast) => (
         <ToastView key={toast.id} toast={toast} />
       ))}
     </View>
   );
+}
+
+export function ScreenToasts(props: OutletProps): ReactNode {
+  return useIsFocused() && <ToastOutlet {...props} />;
 }
 
 const useStyles = createStyleHook((theme) => ({

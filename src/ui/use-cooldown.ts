@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 /** Returns whether a cooldown of `durationMs` is running, and a function that restarts it. */
 export function useCooldown(durationMs: number, startsActive = false): [boolean, () => void] {
@@ -10,5 +10,6 @@ export function useCooldown(durationMs: number, startsActive = false): [boolean,
     return () => clearTimeout(timer);
   }, [startCount, durationMs]);
 
-  return [startCount > 0, () => setStartCount((count) => count + 1)];
+  const restartCooldown = useCallback(() => setStartCount((count) => count + 1), []);
+  return [startCount > 0, restartCooldown];
 }

@@ -3,16 +3,17 @@ import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 /** Handlers by KeyboardEvent.key. */
-export type KeyHandlers = Readonly<Partial<Record<string, () => void>>>;
+type KeyHandlers = Readonly<Partial<Record<string, () => void>>>;
 
-/** Binds keys in a browser while the screen is focused and no dialog is open. */
-export function useKeyPress(handlers: KeyHandlers): void {
+/** Binds keys in a browser while the screen is focused and no dialog covers it. */
+export function useKeyPress(handlers: KeyHandlers, { isModal = false } = {}): void {
   const isFocused = useIsFocused();
 
   const dispatchKey = useEffectEvent((event: KeyboardEvent) => {
     const handler = handlers[event.key];
     const hasModifier = event.altKey || event.ctrlKey || event.metaKey;
-    if (!handler || hasModifier || document.querySelector('[aria-modal]')) return;
+    const isCovered = !isModal && document.querySelector('[aria-modal]') !== null;
+    if (!handler || hasModifier || isCovered) return;
     event.preventDefault();
     event.stopPropagation();
     if (!event.repeat) handler();

@@ -8,12 +8,19 @@ import { BACKUP_FORMAT } from './format';
 // Ids appear in routes, so they are limited to URL-safe characters.
 const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const positiveIntegerSchema = v.pipe(countSchema, v.minValue(1));
 const playerSchema = v.picklist(PLAYERS);
 const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+
+/** False for a day such as 30 February, which Date rolls over into the next month. */
+function isCalendarDate(timestamp: string): boolean {
+  return new Date(timestamp.slice(0, 10)).getUTCDate() === Number(timestamp.slice(8, 10));
+}
 
 /** Normalized to UTC, because History sorts these as text. */
 const sortableTimestampSchema = v.pipe(
   timestampSchema,
+  v.check(isCalendarDate),
   v.toDate(),
   v.transform((date) => date.toISOString()),
 );
@@ -32,7 +39,7 @@ const scoringSchema = v.variant('kind', [
 
 export const headerSchema = v.object({
   format: v.literal(BACKUP_FORMAT),
-  version: v.pipe(countSchema, v.minValue(1)),
+  version: positiveIntegerSchema,
 });
 
 export const bodySchema = v.object({
@@ -58,10 +65,17 @@ export const matchRecordSchema = v.object({
   events: v.array(
     v.object({ player: playerSchema, delta: v.picklist([1, -1]), at: timestampSchema }),
   ),
-  startingTarget: v.optional(v.pipe(countSchema, v.minValue(1))),
+  startingTarget: v.optional(positiveIntegerSchema),
   starter: v.optional(playerSchema, 1),
   scoring: v.optional(scoringSchema, { kind: 'taps' }),
-  series: v.nullish(v.object({ id: idSchema, bestOf: v.picklist(SERIES_LENGTHS) }), null),
+  series: v.nullish(
+    v.object({
+      id: idSchema,
+      bestOf: v.picklist(SERIES_LENGTHS),
+      gameNumber: positiveIntegerSchema,
+    }),
+    null,
+  ),
   visits: v.optional(
     v.array(
       v.object({

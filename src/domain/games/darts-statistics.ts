@@ -6,7 +6,7 @@ import type { Leg } from './darts';
 
 export type DartTotals = Readonly<{ scored: number; darts: number }>;
 
-export type DartsStatistics = Readonly<{
+type DartsStatistics = Readonly<{
   average: number | null;
   firstNineAverage: number | null;
   /** The fewest darts in a leg that the player won. */

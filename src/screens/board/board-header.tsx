@@ -7,11 +7,11 @@ import type { GameId } from '@/domain/games/catalog';
 import { Header } from '@/ui/header';
 import { IconButton } from '@/ui/icon-button';
 
-import { formatGame, formatSeriesPosition, joinDetails } from '../shared/format';
-import { useSendCommand } from '../shared/use-send-command';
 import { BoardMenu } from './board-menu';
 import { BoardPrompt } from './board-prompt';
 import { getPrompt, type BoardProps } from './board-status';
+import { formatGame, formatSeriesPosition, joinDetails } from '../shared/format';
+import { useSendCommand } from '../shared/use-send-command';
 
 const MIN_FULL_TITLE_WIDTH = 370;
 
@@ -31,7 +31,9 @@ const HeaderBar = memo(function HeaderBar(props: BarProps): ReactNode {
   const isNarrow = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH;
   const actions = (
     <>
-      {props.prompt && <BoardPrompt prompt={props.prompt} target={props.target} />}
+      {props.prompt && (
+        <BoardPrompt key={props.prompt} prompt={props.prompt} target={props.target} />
+      )}
       <IconButton
         icon="undo"
         label="Undo"
@@ -73,10 +75,7 @@ export function BoardHeader({ match, gamesWon }: BoardProps): ReactNode {
   const isLocked = match.status !== 'in_progress';
   const prompt = getPrompt({ match, gamesWon });
   const roundNumber = match.rounds.length + (isLocked ? 0 : 1);
-  const seriesPosition =
-    match.series &&
-    gamesWon &&
-    formatSeriesPosition({ ...match.series, gameNumber: gamesWon[1] + gamesWon[2] + 1 });
+  const seriesPosition = match.series && formatSeriesPosition(match.series);
 
   return (
     <>

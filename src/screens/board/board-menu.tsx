@@ -11,10 +11,10 @@ import { ModalWindow } from '@/ui/modal-window';
 import { LinkRow } from '@/ui/rows';
 import { Text } from '@/ui/text';
 
+import { EditMatchDialog } from './edit-match-dialog';
 import { DiscardDialog } from '../shared/discard-dialog';
 import { MatchLog } from '../shared/match-log';
 import { useSendCommand } from '../shared/use-send-command';
-import { EditMatchDialog } from './edit-match-dialog';
 
 const LOG_TITLES: Readonly<Record<Scoring['kind'], string>> = {
   taps: 'Point by point',
@@ -27,7 +27,8 @@ type Props = Readonly<{ match: Match; onClose: () => void }>;
 function MenuPage({ match, onClose }: Props): ReactNode {
   const sendCommand = useSendCommand();
   const [page, setPage] = useState<'menu' | 'log' | 'edit' | 'abandon'>('menu');
-  const logTitle = LOG_TITLES[match.scoring.kind];
+  const isCountingLegs = match.gameType === 'darts' && match.scoring.kind === 'taps';
+  const logTitle = isCountingLegs ? 'Leg by leg' : LOG_TITLES[match.scoring.kind];
 
   function sendAndClose(command: BoardCommand): void {
     void sendCommand(command);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Text } from '@/ui/text';
 import { createStyleHook, MIN_TOUCH_SIZE, RADIUS, SPACE, useTheme } from '@/ui/theme';
@@ -16,6 +16,8 @@ export function BoardPrompt({ prompt, target }: Props): ReactNode {
   const isLandscape = useIsLandscape();
   const sendCommand = useSendCommand();
 
+  const [isAccepted, setIsAccepted] = useState(false);
+
   const { lines, type, testID } = (
     {
       deuce: {
@@ -27,10 +29,16 @@ export function BoardPrompt({ prompt, target }: Props): ReactNode {
     } as const
   )[prompt];
 
+  async function acceptOffer(): Promise<void> {
+    setIsAccepted(true);
+    setIsAccepted(await sendCommand({ type }));
+  }
+
+  if (isAccepted) return null;
   return (
     <Touchable
       isRepeatable
-      onPress={() => void sendCommand({ type })}
+      onPress={() => void acceptOffer()}
       testID={testID}
       style={styles.button}
     >

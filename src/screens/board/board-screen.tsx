@@ -5,15 +5,19 @@ import { useGamesWon } from '@/state/queries';
 import { useLiveMatch } from '@/state/use-live-match';
 import { Announcement } from '@/ui/announcement';
 import { ScreenFrame } from '@/ui/screen-frame';
+import { ScreenToasts } from '@/ui/toast';
 
-import { MissingScreen } from '../shared/notices';
 import { BoardHeader } from './board-header';
 import { describeBoard, type BoardProps } from './board-status';
+import { MissingScreen } from '../shared/notices';
 import { CornholeBoard } from './cornhole/cornhole-board';
 import { DartsBoard } from './darts/darts-board';
 import { TapBoard } from './taps/tap-board';
 import { useKeepAwake } from './use-keep-awake';
 import { useWinSheet } from './use-win-sheet';
+
+/** Above the bottom row of buttons. */
+const TOAST_POSITION = { bottom: 80 };
 
 function BoardBody({ match, gamesWon }: BoardProps): ReactNode {
   if (isScoredByVisits(match)) return <DartsBoard match={match} />;
@@ -30,6 +34,7 @@ function Board({ match }: Readonly<{ match: Match }>): ReactNode {
       <BoardHeader match={match} gamesWon={gamesWon} />
       <BoardBody match={match} gamesWon={gamesWon} />
       <Announcement text={describeBoard({ match, gamesWon })} />
+      <ScreenToasts position={TOAST_POSITION} />
     </ScreenFrame>
   );
 }

@@ -1,6 +1,6 @@
-import { getDartsTurn } from '@/domain/games/darts';
+import { getDartsTurn, getLegs } from '@/domain/games/darts';
 import { isDeuce, shouldChangeEnds } from '@/domain/games/table-tennis';
-import { isScoredByVisits, type Match } from '@/domain/match';
+import { isScoredByVisits, type Match, type VisitMatch } from '@/domain/match';
 import { PLAYERS, type ByPlayer, type Player } from '@/domain/player';
 import { addWin, findSeriesWinner } from '@/domain/series';
 import { getActivePlayer } from '@/domain/turn';
@@ -19,7 +19,7 @@ export function getMatchPointLabel({ match, gamesWon }: BoardProps, player: Play
 export function getTurnLabel(match: Match, player: Player): string | null {
   if (match.status !== 'in_progress' || getActivePlayer(match) !== player) return null;
   if (match.gameType === 'table_tennis') return 'Serve';
-  return { taps: 'Throws first', visits: 'Throw', rounds: 'First' }[match.scoring.kind];
+  return isScoredByVisits(match) ? 'Throw' : 'First';
 }
 
 export function getPrompt({ match, gamesWon }: BoardProps): 'deuce' | 'change_ends' | null {
@@ -27,11 +27,25 @@ export function getPrompt({ match, gamesWon }: BoardProps): 'deuce' | 'change_en
   return gamesWon && shouldChangeEnds(match, gamesWon) ? 'change_ends' : null;
 }
 
+function joinSentences(...sentences: (string | false | null)[]): string {
+  return sentences.filter(Boolean).join('. ');
+}
+
+/** Describes the last visit if it was a bust or won a leg. Otherwise returns null. */
+export function describeLastVisit(match: VisitMatch): string | null {
+  const legs = getLegs(match);
+  const visit = legs.at(-1)?.visits.at(-1);
+  if (visit?.remaining === 0) return `${match.names[visit.player]} wins leg ${legs.length}`;
+  return visit?.bust ? 'Bust: no score' : null;
+}
+
 function describeTurn(match: Match): string {
   const name = match.names[getActivePlayer(match)];
   if (isScoredByVisits(match)) {
-    const bust = match.visits.at(-1)?.bust ? 'Bust. ' : '';
-    return `${bust}${name} needs ${getDartsTurn(match).remaining}`;
+    return joinSentences(
+      describeLastVisit(match),
+      `${name} needs ${getDartsTurn(match).remaining}`,
+    );
   }
   return match.gameType === 'table_tennis' ? `${name} to serve` : `${name} to throw`;
 }
@@ -43,5 +57,5 @@ export function describeBoard(board: BoardProps): string {
   if (status !== 'in_progress') return score;
   const matchPoint = getMatchPointLabel(board, 1) ?? getMatchPointLabel(board, 2);
   const reminder = getPrompt(board) === 'change_ends' && 'Time to change ends';
-  return [score, matchPoint, reminder, describeTurn(board.match)].filter(Boolean).join('. ');
+  return joinSentences(score, matchPoint, reminder, describeTurn(board.match));
 }

@@ -2,8 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { useIsWinStored } from '@/state/use-live-match';
-
-import { goHome } from '../shared/navigation';
+import { goHome } from '@/ui/navigation';
 
 /** Opens the Win sheet once the win is stored. Going back from the sheet continues to Home. */
 export function useWinSheet(): void {

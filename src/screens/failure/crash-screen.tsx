@@ -4,11 +4,10 @@ import type { ReactNode } from 'react';
 import { getLiveMatch } from '@/state/match-actions';
 import { useStore } from '@/state/store-context';
 import { Button } from '@/ui/button';
+import { goHome, openAboveHome } from '@/ui/navigation';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-
-import { goHome, openAboveHome } from '../shared/navigation';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const hasLiveMatch = getLiveMatch(useStore()) !== null;

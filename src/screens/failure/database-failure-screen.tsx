@@ -14,7 +14,7 @@ const NOTICES: Readonly<Record<StorageError['kind'], { title: string; message: s
     title: 'Scorekeeper is open in another tab',
     message: 'Close the other tab or window, and this one will carry on.',
   },
-  damaged: {
+  corrupt: {
     title: 'Your saved data is damaged',
     message:
       'The file has been left as it is. You can start afresh beside it, then restore a backup from Settings.',
@@ -29,13 +29,17 @@ const NOTICES: Readonly<Record<StorageError['kind'], { title: string; message: s
   },
 };
 
-type Props = Readonly<{ error: StorageError; onRetry: () => void; onStartAfresh: () => void }>;
+type Props = Readonly<{
+  error: StorageError;
+  onRetry: () => void;
+  onOpenNewDatabase: () => Promise<void>;
+}>;
 
 /** Rendered instead of the router, so it cannot use Screen. */
-export function DatabaseFailureScreen({ error, onRetry, onStartAfresh }: Props): ReactNode {
+export function DatabaseFailureScreen({ error, onRetry, onOpenNewDatabase }: Props): ReactNode {
   const styles = useStyles();
   const [isConfirming, setIsConfirming] = useState(false);
-  const canStartAfresh = error.kind === 'damaged' || error.kind === 'newer_version';
+  const canOpenNewDatabase = error.kind === 'corrupt' || error.kind === 'newer_version';
 
   return (
     <SafeAreaProvider>
@@ -43,7 +47,7 @@ export function DatabaseFailureScreen({ error, onRetry, onStartAfresh }: Props):
         <ScrollArea style={styles.content}>
           <Notice icon="warning" {...NOTICES[error.kind]}>
             <Button label="Retry" onPress={onRetry} testID="retry" />
-            {canStartAfresh && (
+            {canOpenNewDatabase && (
               <Button
                 label="Start afresh"
                 variant="secondary"
@@ -63,7 +67,7 @@ export function DatabaseFailureScreen({ error, onRetry, onStartAfresh }: Props):
         <Dialog
           title="Start afresh?"
           message="Scorekeeper will start with no matches. The old file stays on this device, but the app won't open it again."
-          confirm={{ label: 'Start afresh', variant: 'danger', onPress: onStartAfresh }}
+          confirm={{ label: 'Start afresh', variant: 'danger', onPress: onOpenNewDatabase }}
           onCancel={() => setIsConfirming(false)}
         />
       )}

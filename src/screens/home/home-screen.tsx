@@ -13,12 +13,12 @@ import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
 import { useIsLandscape } from '@/ui/use-is-landscape';
 
-import { formatGame, formatPairing, joinDetails } from '../shared/format';
-import { NewMatchButton } from '../shared/notices';
-import { useStartMatch } from '../shared/use-start-match';
 import { GameShortcuts } from './game-shortcuts';
 import { ResumeCard } from './resume-card';
 import { SeriesCard } from './series-card';
+import { formatGame, formatPairing, joinDetails } from '../shared/format';
+import { NewMatchButton } from '../shared/notices';
+import { useStartMatch } from '../shared/use-start-match';
 
 const LINKS = [
   { name: 'history', title: 'History', icon: 'history' },
@@ -51,10 +51,10 @@ export function HomeScreen(): ReactNode {
           variant="secondary"
           onPress={() => requestStart(getRematchSetup(latestMatch))}
           testID="play-again"
-          style={isLandscape && styles.footerItem}
+          style={isLandscape && styles.fill}
         />
       )}
-      <View style={isLandscape && styles.footerItem}>
+      <View style={isLandscape && styles.fill}>
         <NewMatchButton testID="new-match" />
       </View>
     </View>
@@ -69,24 +69,34 @@ export function HomeScreen(): ReactNode {
       >
         Scorekeeper
       </Text>
-      {liveMatch ? <ResumeCard match={liveMatch} /> : openSeries.length === 0 && <GameShortcuts />}
-      {pausedSeries.map((paused) => (
-        <SeriesCard
-          key={paused.series.id}
-          {...paused}
-          onContinue={() => requestStart(getNextGameSetup(paused.lastGame))}
-        />
-      ))}
-      <RowCard>
-        {LINKS.map(({ name, ...row }) => (
-          <LinkRow
-            key={name}
-            {...row}
-            onPress={() => router.navigate(`/${name}`)}
-            testID={`open-${name}`}
-          />
-        ))}
-      </RowCard>
+      <View style={[styles.column, isLandscape && styles.columns]}>
+        <View style={[styles.column, isLandscape && styles.fill]}>
+          {liveMatch ? (
+            <ResumeCard match={liveMatch} />
+          ) : (
+            openSeries.length === 0 && <GameShortcuts />
+          )}
+          {pausedSeries.map((paused) => (
+            <SeriesCard
+              key={paused.series.id}
+              {...paused}
+              onContinue={() => requestStart(getNextGameSetup(paused.lastGame))}
+            />
+          ))}
+        </View>
+        <View style={isLandscape && styles.fill}>
+          <RowCard>
+            {LINKS.map(({ name, ...row }) => (
+              <LinkRow
+                key={name}
+                {...row}
+                onPress={() => router.navigate(`/${name}`)}
+                testID={`open-${name}`}
+              />
+            ))}
+          </RowCard>
+        </View>
+      </View>
       {discardDialog}
     </Screen>
   );
@@ -95,7 +105,9 @@ export function HomeScreen(): ReactNode {
 const styles = StyleSheet.create({
   title: { fontSize: 48 },
   tallTitle: { marginTop: SPACE.xl },
+  column: { gap: SPACE.l },
+  columns: { flexDirection: 'row', gap: SPACE.s },
   footer: { gap: SPACE.s },
   footerRow: { flexDirection: 'row', alignItems: 'center' },
-  footerItem: { flex: 1 },
+  fill: { flex: 1 },
 });

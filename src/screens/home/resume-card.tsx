@@ -6,7 +6,7 @@ import { RowCard } from '@/ui/card';
 import { LinkRowContent } from '@/ui/rows';
 import { Touchable } from '@/ui/touchable';
 
-import { formatGame, joinDetails } from '../shared/format';
+import { formatGame, formatRemaining, joinDetails } from '../shared/format';
 import { ScoreCard } from '../shared/score-card';
 
 export function ResumeCard({ match }: Readonly<{ match: Match }>): ReactNode {
@@ -18,7 +18,7 @@ export function ResumeCard({ match }: Readonly<{ match: Match }>): ReactNode {
         <LinkRowContent
           icon={gameType}
           title="Resume match"
-          caption={joinDetails(formatGame(match), status)}
+          caption={joinDetails(formatGame(match), status, formatRemaining(match))}
         />
         <ScoreCard names={names} scores={scores} />
       </RowCard>

@@ -7,20 +7,20 @@ import { useSavedMatch } from '@/state/queries';
 import { Button } from '@/ui/button';
 import { RowCard } from '@/ui/card';
 import { Dialog } from '@/ui/dialog';
-import { goBack } from '@/ui/header';
 import { IconButton } from '@/ui/icon-button';
+import { goBack } from '@/ui/navigation';
 import { Screen } from '@/ui/screen';
 import { SPACE } from '@/ui/theme';
 
+import { CorrectNamesDialog } from './correct-names-dialog';
+import { MatchFacts } from './match-facts';
+import { MatchStatistics } from './match-statistics';
+import { MatchTimeline } from './match-timeline';
 import { formatGame } from '../shared/format';
 import { MatchLog } from '../shared/match-log';
 import { MatchQueryFallback } from '../shared/notices';
 import { ScoreCard } from '../shared/score-card';
 import { useDeleteMatch } from '../shared/use-delete-match';
-import { CorrectNamesDialog } from './correct-names-dialog';
-import { MatchFacts } from './match-facts';
-import { MatchStatistics } from './match-statistics';
-import { MatchTimeline } from './match-timeline';
 
 function describeTarget({ startingTarget, target }: FinishedMatch): string {
   return `First to ${startingTarget}${target > startingTarget ? `, played to ${target}` : ''}`;

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { getDropScore } from '@/domain/games/cornhole';
 import { GAMES } from '@/domain/games/catalog';
+import { getDropScore } from '@/domain/games/cornhole';
 import { isScoredByVisits, type FinishedMatch } from '@/domain/match';
 import { formatDuration } from '@/domain/time';
-import { useGamesWon, useMatchSummary, usePairWins } from '@/state/queries';
+import { useGamesWon, usePairWins } from '@/state/queries';
 import { RowCard } from '@/ui/card';
 import { LinkRow, ValueRow } from '@/ui/rows';
 
@@ -17,10 +17,11 @@ export function MatchFacts({ match }: Readonly<{ match: FinishedMatch }>): React
   const formatDateTime = useFormatDateTime();
   const pairWins = usePairWins(names);
   const gamesWon = useGamesWon(match.series);
-  const seriesPosition = useMatchSummary(id).data?.seriesPosition;
 
   const pointCount = events.filter((event) => event.delta === 1).length;
-  const takenBackCount = match.scoring.kind === 'taps' ? events.length - pointCount : 0;
+  const takenBackCount = events.length - pointCount;
+  const correctionNote =
+    match.scoring.kind === 'taps' ? `${takenBackCount} taken back` : 'before deductions';
   const dropScore = getDropScore(match);
 
   return (
@@ -31,20 +32,17 @@ export function MatchFacts({ match }: Readonly<{ match: FinishedMatch }>): React
       <ValueRow
         label={GAMES[match.gameType].unit === 'legs' ? 'Legs' : 'Points'}
         value={pointCount}
-        note={takenBackCount > 0 ? `${takenBackCount} taken back` : undefined}
+        note={takenBackCount > 0 ? correctionNote : undefined}
         testID="point-count"
       />
       {isScoredByVisits(match) && (
         <ValueRow label="Finish" value={match.scoring.doubleOut ? 'Double out' : 'Straight out'} />
       )}
       {dropScore !== null && <ValueRow label="House rule" value={`Drop back to ${dropScore}`} />}
-      {seriesPosition && gamesWon && (
+      {match.series && gamesWon && (
         <ValueRow
           label="Series"
-          value={joinDetails(
-            formatSeriesPosition(seriesPosition),
-            formatScoreline(names, gamesWon),
-          )}
+          value={joinDetails(formatSeriesPosition(match.series), formatScoreline(names, gamesWon))}
           testID="series-position"
         />
       )}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { findNameError } from '@/domain/names';
+import { cleanName, findNameError } from '@/domain/names';
 import { PLAYERS, type ByPlayer, type Player } from '@/domain/player';
 import { previewRename, renamePlayer } from '@/state/history-actions';
 import { useStore } from '@/state/store-context';
@@ -27,10 +27,12 @@ export function RenameDialog({ names, onClose }: Props): ReactNode {
   const [form, setForm] = useState<Form>({ player: 1, input: names[1] });
 
   const oldName = names[form.player];
-  const newName = form.input.trim();
+  const newName = cleanName(form.input);
   const error = form.conflictCount
     ? `${newName} would be playing themselves in ${formatMatchCount(form.conflictCount)}.`
     : (findNameError(newName) ?? undefined);
+
+  const canContinue = error === undefined && newName !== oldName;
 
   async function checkName(): Promise<void> {
     const preview = previewRename(store, oldName, newName).map((result) =>
@@ -62,7 +64,7 @@ export function RenameDialog({ names, onClose }: Props): ReactNode {
       isForm
       confirm={{
         label: 'Continue',
-        disabled: error !== undefined || newName === oldName,
+        disabled: !canContinue,
         onPress: checkName,
       }}
       onCancel={onClose}
@@ -82,6 +84,7 @@ export function RenameDialog({ names, onClose }: Props): ReactNode {
         value={form.input}
         onChangeText={(input) => setForm({ player: form.player, input })}
         autoCapitalize="words"
+        onSubmitEditing={() => canContinue && void checkName()}
         error={error}
         testID="new-name"
         errorTestID="name-error"

@@ -11,6 +11,8 @@ import { LinkRow, ValueRow } from '@/ui/rows';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
 
+import { RecentResults } from './recent-results';
+import { RivalryTable } from './rivalry-table';
 import {
   formatCount,
   formatScore,
@@ -20,8 +22,6 @@ import {
 } from '../shared/format';
 import { LeadChart } from '../shared/lead-chart';
 import { ScoreCard } from '../shared/score-card';
-import { RecentResults } from './recent-results';
-import { RivalryTable } from './rivalry-table';
 
 type Props = Readonly<{ names: ByPlayer<string>; record: RivalryRecord }>;
 

@@ -10,11 +10,11 @@ import { IconButton } from '@/ui/icon-button';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 
+import { RenameDialog } from './rename-dialog';
+import { RivalryOverview } from './rivalry-overview';
 import { MatchList } from '../shared/match-list';
 import { LoadFailure, MatchQueryFallback, NewMatchButton } from '../shared/notices';
 import { useStartMatch } from '../shared/use-start-match';
-import { RenameDialog } from './rename-dialog';
-import { RivalryOverview } from './rivalry-overview';
 
 function Rivalry({ names }: Readonly<{ names: ByPlayer<string> }>): ReactNode {
   const query = useRivalryRecord(names);

@@ -11,10 +11,10 @@ import { SwitchRow } from '@/ui/rows';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
-import { useReportFailure } from '../shared/use-report-failure';
 import { DeleteAllRow } from './delete-all-row';
 import { BackupRow, CsvRow } from './export-rows';
 import { RestoreRow } from './restore-row';
+import { useReportFailure } from '../shared/use-report-failure';
 
 const THEME_OPTIONS: Option<Settings['theme']>[] = [
   { value: 'system', label: 'System', testID: 'theme-system' },

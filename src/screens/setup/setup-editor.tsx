@@ -7,11 +7,11 @@ import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Screen } from '@/ui/screen';
 
-import { TargetField } from '../shared/target-field';
-import { useStartMatch } from '../shared/use-start-match';
 import { GameOptionFields } from './game-option-fields';
 import { PlayerFields } from './player-fields';
 import { StarterField } from './starter-field';
+import { TargetField } from '../shared/target-field';
+import { useStartMatch } from '../shared/use-start-match';
 
 const GAME_OPTIONS = GAME_IDS.map((id) => ({
   value: id,

@@ -6,8 +6,8 @@ import { getRematchSetup } from '@/domain/setup';
 import { createBlankForm, createFormFromSetup } from '@/domain/setup-form';
 import { useSavedMatch, useSettings } from '@/state/queries';
 
-import { MatchQueryFallback } from '../shared/notices';
 import { SetupEditor } from './setup-editor';
+import { MatchQueryFallback } from '../shared/notices';
 
 function RematchSetup({ matchId }: Readonly<{ matchId: string }>): ReactNode {
   const query = useSavedMatch(matchId);

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { endMatch } from '@/state/match-actions';
 import { useStore } from '@/state/store-context';
 import { Dialog } from '@/ui/dialog';
+import { goHome } from '@/ui/navigation';
 
-import { goHome } from './navigation';
 import { useReportFailure } from './use-report-failure';
 
 type Props = Readonly<{ verb: 'Abandon' | 'Discard'; onClose: () => void }>;
@@ -24,7 +24,7 @@ export function DiscardDialog({ verb, onClose }: Props): ReactNode {
   return (
     <Dialog
       title={`${verb} this match?`}
-      message="Its score will be deleted, and it won't appear in History."
+      message="Its score will be deleted, and it won't appear in History. Anything already saved stays."
       confirm={{ label: verb, variant: 'danger', onPress: discardMatch }}
       onCancel={onClose}
     />

@@ -1,6 +1,6 @@
 import { GAMES, type GameId } from '@/domain/games/catalog';
-import type { SeriesPosition } from '@/domain/history';
-import { isScoredByVisits, type Match } from '@/domain/match';
+import { getCurrentLeg } from '@/domain/games/darts';
+import { isScoredByVisits, type Match, type Series } from '@/domain/match';
 import { getLeader, getOpponent, type ByPlayer, type Player } from '@/domain/player';
 
 export const NO_VALUE = '–';
@@ -63,7 +63,13 @@ export function formatGame(match: Match): string {
   return isScoredByVisits(match) ? `${label} · ${match.scoring.startScore}` : label;
 }
 
-export function formatSeriesPosition({ gameNumber, bestOf }: SeriesPosition): string {
+/** Formats the leg in progress as "141 – 161 left". Null unless one is being scored by visits. */
+export function formatRemaining(match: Match): string | null {
+  if (!isScoredByVisits(match) || match.winner) return null;
+  return `${formatScore(getCurrentLeg(match).remaining)} left`;
+}
+
+export function formatSeriesPosition({ gameNumber, bestOf }: Series): string {
   return `Game ${gameNumber} of ${bestOf}`;
 }
 

@@ -8,7 +8,7 @@ import { isScoredByVisits, type Match } from '@/domain/match';
 import { mapPlayers } from '@/domain/player';
 import { getMatchTimeline } from '@/domain/timeline';
 
-import { formatScore } from './format';
+import { formatScore, joinDetails } from './format';
 import { PlayerTable, type PlayerTableRow } from './player-table';
 
 function formatVisit(visit: LegVisit | undefined): string {
@@ -27,7 +27,9 @@ function createLegRows(leg: Leg, legIndex: number): PlayerTableRow[] {
 function createRoundRows(match: Match): PlayerTableRow[] {
   const scoreTexts = getMatchTimeline(match).map((scores) => formatScore(scores));
   return match.rounds.map(({ bags, dropped }, index) => ({
-    label: [`${index + 1}.`, scoreTexts[index], dropped ? '(dropped back)' : ''].join('  '),
+    label: [`Round ${index + 1}`, joinDetails(scoreTexts[index], dropped && 'dropped back')].join(
+      '\n',
+    ),
     values: mapPlayers((player) => `${bags[player].in} in, ${bags[player].on} on`),
     isEmphasized: mapPlayers((player) => cancelPoints(bags).scorer === player),
   }));

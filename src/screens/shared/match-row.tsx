@@ -3,12 +3,13 @@ import { memo, type ReactNode } from 'react';
 
 import { GAMES } from '@/domain/games/catalog';
 import type { MatchSummary } from '@/domain/history';
+import { useLockInput } from '@/ui/input-lock';
 import { LinkRow } from '@/ui/rows';
 import { SwipeRow } from '@/ui/swipe-row';
 import { SWIPE_ACTION_WIDTH } from '@/ui/swipe-row-props';
+import { TapTarget } from '@/ui/tap-target';
 import { COMPACT_FONT_SCALE, Text } from '@/ui/text';
 import { createStyleHook, useTheme } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
 
 import { formatScoreline, formatSeriesPosition, joinDetails } from './format';
 import { Scoreline } from './scoreline';
@@ -23,21 +24,28 @@ export const MatchRow = memo(function MatchRow({
   const theme = useTheme();
   const styles = useStyles();
   const formatDateTime = useFormatDateTime();
+  const lockInput = useLockInput();
   const deleteMatch = useDeleteMatch();
 
-  const { id, gameType, names, scores, winner, seriesPosition } = match;
+  const { id, gameType, names, scores, winner, series } = match;
   const caption = joinDetails(
     GAMES[gameType].label,
-    seriesPosition && formatSeriesPosition(seriesPosition),
+    series && formatSeriesPosition(series),
     formatDateTime(match.endedAt),
   );
 
+  function deleteRow(): void {
+    lockInput();
+    lockInput(deleteMatch(id));
+  }
+
+  // A TapTarget, because a browser sends no click for a tap that follows a fast swipe.
   const deleteButton = (
-    <Touchable onPress={() => deleteMatch(id)} testID="row-delete" style={styles.delete}>
+    <TapTarget label="Delete" onTap={deleteRow} testID="row-delete" style={styles.delete}>
       <Text preset="strong" color={theme.surface} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         Delete
       </Text>
-    </Touchable>
+    </TapTarget>
   );
 
   return (
@@ -48,7 +56,9 @@ export const MatchRow = memo(function MatchRow({
         caption={caption}
         aria-label={`${formatScoreline(names, scores)} ${caption}. ${names[winner]} won.`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={() => void deleteMatch(id)}
+        onAccessibilityAction={({ nativeEvent }) => {
+          if (nativeEvent.actionName === 'delete') deleteRow();
+        }}
         onPress={() => router.navigate(`/match/${id}`)}
         testID="history-row"
       />

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 
 import type { Query } from '@/state/use-database-query';
 import { Button } from '@/ui/button';
+import { goHome } from '@/ui/navigation';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-
-import { goHome } from './navigation';
 
 export function NewMatchButton({ testID }: Readonly<{ testID: string }>): ReactNode {
   return <Button label="New match" onPress={() => router.navigate('/setup')} testID={testID} />;

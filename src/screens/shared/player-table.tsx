@@ -49,7 +49,7 @@ export function PlayerTable({ title, names, rows, testID }: Props): ReactNode {
             key={player}
             style={[styles.cell, styles.name, { borderColor: theme.accent[player].background }]}
           >
-            <Text preset="label" isCentered>
+            <Text preset="display" isCentered style={styles.nameText}>
               {names[player]}
             </Text>
           </View>
@@ -88,7 +88,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.l,
     paddingVertical: 10,
   },
-  label: { flex: 1.5 },
+  label: { flex: 1.3 },
   cell: { flex: 1 },
+  nameText: { fontSize: 16 },
   name: { paddingVertical: SPACE.xs, borderBottomWidth: 3 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PLAYERS, type ByPlayer, type Player } from '@/domain/player';
-import { Digits } from '@/ui/digits';
+import { Digits, getDigitCount } from '@/ui/digits';
 import { FittedText } from '@/ui/fitted-text';
 import { createStyleHook, SPACE, useTheme } from '@/ui/theme';
 
@@ -11,11 +11,6 @@ type Props = Readonly<{
   scores: ByPlayer<number>;
   winner?: Player | null;
 }>;
-
-/** At least two, so that digits keep their size between 9 and 10. */
-export function getDigitCount(scores: ByPlayer<number>): number {
-  return String(Math.max(10, scores[1], scores[2])).length;
-}
 
 export function ScoreCard({ names, scores, winner }: Props): ReactNode {
   const theme = useTheme();

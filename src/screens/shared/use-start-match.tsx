@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 
 import type { Match } from '@/domain/match';
 import type { MatchSetup } from '@/domain/setup';
-import { getLiveMatch, startMatch, type Ending } from '@/state/match-actions';
+import { getLiveMatch, startMatch, type EndCommand } from '@/state/match-actions';
 import { useStore } from '@/state/store-context';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
+import { openAboveHome } from '@/ui/navigation';
 
-import { formatPairing, formatScore } from './format';
-import { openAboveHome } from './navigation';
+import { formatPairing, formatRemaining, formatScore, joinDetails } from './format';
 import { useReportFailure } from './use-report-failure';
 
 type StartMatch = Readonly<{
@@ -17,10 +17,12 @@ type StartMatch = Readonly<{
   discardDialog: ReactNode;
 }>;
 
-function describeUnfinishedMatch({ names, scores, winner }: Match): string {
+function describeUnfinishedMatch(match: Match): string {
+  const { names, scores, winner } = match;
+  const position = joinDetails(formatScore(scores), formatRemaining(match));
   return winner
     ? `${names[winner]} won ${formatScore(scores, winner)}, but the match isn't saved yet.`
-    : `${formatPairing(names)} is still going, at ${formatScore(scores)}.`;
+    : `${formatPairing(names)} is still going, at ${position}.`;
 }
 
 export function useStartMatch(): StartMatch {
@@ -28,8 +30,8 @@ export function useStartMatch(): StartMatch {
   const reportFailure = useReportFailure();
   const [conflict, setConflict] = useState<{ setup: MatchSetup; current: Match } | null>(null);
 
-  async function openNewMatch(setup: MatchSetup, ending?: Ending): Promise<void> {
-    const isStarted = await reportFailure(startMatch(store, setup, ending), 'start the match');
+  async function openNewMatch(setup: MatchSetup, endCommand?: EndCommand): Promise<void> {
+    const isStarted = await reportFailure(startMatch(store, setup, endCommand), 'start the match');
     setConflict(null);
     if (isStarted) openAboveHome('/board');
   }

@@ -8,9 +8,10 @@ import { getNextGameSetup, getRematchSetup } from '@/domain/setup';
 import { endMatch, startMatch } from '@/state/match-actions';
 import { useStore } from '@/state/store-context';
 import { Button } from '@/ui/button';
+import { openAboveHome } from '@/ui/navigation';
 import { SPACE } from '@/ui/theme';
+import { useKeyPress } from '@/ui/use-key-press';
 
-import { openAboveHome } from '../shared/navigation';
 import { useReportFailure } from '../shared/use-report-failure';
 import { useSendCommand } from '../shared/use-send-command';
 
@@ -39,6 +40,8 @@ export function WinActions({ match, hasNextGame, disabled, onDiscard }: Props): 
   async function reopenBoard(type: 'UNDO_WIN' | 'RAISE_TARGET'): Promise<void> {
     if (await sendCommand({ type })) router.dismissTo('/board');
   }
+
+  useKeyPress({ Backspace: () => void reopenBoard('UNDO_WIN') }, { isModal: true });
 
   return (
     <View style={styles.actions}>

@@ -8,12 +8,12 @@ import { usePairWins } from '@/state/queries';
 import { FittedText } from '@/ui/fitted-text';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
+import { goHome } from '@/ui/navigation';
 import { Text } from '@/ui/text';
 import { SPACE, useTheme } from '@/ui/theme';
 
-import { formatRecord, formatScore } from '../shared/format';
-import { goHome } from '../shared/navigation';
 import { Confetti } from './confetti';
+import { formatRecord, formatScore } from '../shared/format';
 
 type Props = Readonly<{
   match: FinishedMatch;

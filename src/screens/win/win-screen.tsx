@@ -6,25 +6,25 @@ import { addWin, findSeriesWinner } from '@/domain/series';
 import { useGamesWon } from '@/state/queries';
 import { useLiveMatch } from '@/state/use-live-match';
 import { RouteModal } from '@/ui/modal-window';
+import { goHome } from '@/ui/navigation';
 import { ScrollArea } from '@/ui/scroll-area';
 import { Sheet } from '@/ui/sheet';
 import { useCooldown } from '@/ui/use-cooldown';
 import { useIsLandscape } from '@/ui/use-is-landscape';
 
-import { DiscardDialog } from '../shared/discard-dialog';
-import { goHome } from '../shared/navigation';
-import { MissingScreen } from '../shared/notices';
 import { WinActions } from './win-actions';
 import { WinBanner } from './win-banner';
+import { DiscardDialog } from '../shared/discard-dialog';
+import { MissingScreen } from '../shared/notices';
 
 /** The sheet accepts input once the screen has not been touched for this long. */
-const SPARE_TAP_TIMEOUT_MS = 600;
+const INPUT_DEBOUNCE_MS = 600;
 const LANDSCAPE_WIDTH = 720;
 
 function WinSheet({ match }: Readonly<{ match: FinishedMatch }>): ReactNode {
   const isLandscape = useIsLandscape();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const [isIgnoringTaps, restartTimeout] = useCooldown(SPARE_TAP_TIMEOUT_MS, true);
+  const [isIgnoringTaps, restartTimeout] = useCooldown(INPUT_DEBOUNCE_MS, true);
 
   const savedGamesWon = useGamesWon(match.series);
   const gamesWon = savedGamesWon && addWin(savedGamesWon, match.winner);
@@ -40,24 +40,26 @@ function WinSheet({ match }: Readonly<{ match: FinishedMatch }>): ReactNode {
         <DiscardDialog verb="Discard" onClose={cancelDiscard} />
       ) : (
         <Sheet maxWidth={isLandscape ? LANDSCAPE_WIDTH : undefined}>
-          <ScrollArea style={isLandscape && styles.sideBySide}>
-            <View style={isLandscape && styles.column}>
-              <WinBanner
-                match={match}
-                gamesWon={gamesWon}
-                seriesWinner={seriesWinner}
-                disabled={isIgnoringTaps}
-              />
+          <View style={[styles.shrinkable, isLandscape && styles.sideBySide]}>
+            <View style={isLandscape ? styles.column : styles.shrinkable}>
+              <ScrollArea style={styles.banner}>
+                <WinBanner
+                  match={match}
+                  gamesWon={gamesWon}
+                  seriesWinner={seriesWinner}
+                  disabled={isIgnoringTaps}
+                />
+              </ScrollArea>
             </View>
             <View style={isLandscape && styles.column}>
               <WinActions
                 match={match}
-                hasNextGame={gamesWon !== null && !seriesWinner}
+                hasNextGame={match.series !== null && !seriesWinner}
                 disabled={isIgnoringTaps}
                 onDiscard={() => setIsConfirmingDiscard(true)}
               />
             </View>
-          </ScrollArea>
+          </View>
         </Sheet>
       )}
       {isIgnoringTaps && (
@@ -80,6 +82,8 @@ export function WinScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  shrinkable: { flexShrink: 1 },
+  banner: { flexGrow: 1 },
   sideBySide: { flexDirection: 'row' },
   column: { flex: 1, justifyContent: 'center' },
 });

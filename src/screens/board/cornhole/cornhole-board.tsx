@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getSideOrder } from '@/domain/match';
-import { Digits } from '@/ui/digits';
+import { Digits, getDigitCount } from '@/ui/digits';
 import { createStyleHook, SPACE, useTheme } from '@/ui/theme';
 import { useIsLandscape } from '@/ui/use-is-landscape';
 import { useKeyPress } from '@/ui/use-key-press';
 
-import { getDigitCount } from '../../shared/score-card';
 import { useSendCommand } from '../../shared/use-send-command';
 import { getTurnLabel, type BoardProps } from '../board-status';
 import { PlayerHeading } from '../player-heading';

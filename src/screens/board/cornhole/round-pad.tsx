@@ -5,14 +5,14 @@ import { cancelPoints, createRound, getDropScore } from '@/domain/games/cornhole
 import { getSideOrder, type Bags, type Match } from '@/domain/match';
 import type { ByPlayer, Player } from '@/domain/player';
 import { Button } from '@/ui/button';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/input-lock';
 import { MIN_TOUCH_SIZE, SPACE } from '@/ui/theme';
 import { useCooldown } from '@/ui/use-cooldown';
 
+import { BagPicker } from './bag-picker';
 import { formatScore, joinDetails } from '../../shared/format';
 import { useSendCommand } from '../../shared/use-send-command';
-import { BagPicker } from './bag-picker';
 
+const EMPTY_ROUND_COOLDOWN_MS = 800;
 const NO_BAGS: ByPlayer<Bags> = { 1: { in: 0, on: 0 }, 2: { in: 0, on: 0 } };
 
 function describeRound(match: Match, bags: ByPlayer<Bags>): string {
@@ -29,7 +29,7 @@ type Props = Readonly<{ match: Match; isLandscape: boolean }>;
 export function RoundPad({ match, isLandscape }: Props): ReactNode {
   const sendCommand = useSendCommand();
   const [bags, setBags] = useState(NO_BAGS);
-  const [isCoolingDown, startCooldown] = useCooldown(DOUBLE_TAP_INTERVAL_MS);
+  const [isCoolingDown, startCooldown] = useCooldown(EMPTY_ROUND_COOLDOWN_MS);
   // The second tap of a double tap would enter the cleared pad as a wash.
   const isDoubleTap = isCoolingDown && bags === NO_BAGS;
 

@@ -8,7 +8,7 @@ import { createStyleHook } from '@/ui/theme';
 import { useIsLandscape } from '@/ui/use-is-landscape';
 
 import { joinDetails } from '../../shared/format';
-import { getMatchPointLabel, getTurnLabel } from '../board-status';
+import { describeLastVisit, getMatchPointLabel, getTurnLabel } from '../board-status';
 import { DartsPanel } from './darts-panel';
 import { VisitPad } from './visit-pad';
 
@@ -45,7 +45,7 @@ export function DartsBoard({ match }: Readonly<{ match: VisitMatch }>): ReactNod
       <View style={isLandscape ? styles.padBeside : styles.padBelow}>
         <VisitPad
           turn={getDartsTurn(match)}
-          wasBust={leg.visits.at(-1)?.bust ?? false}
+          notice={describeLastVisit(match)}
           isLocked={match.status !== 'in_progress'}
         />
       </View>

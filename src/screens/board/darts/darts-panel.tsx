@@ -8,6 +8,11 @@ import { SPACE, useTheme } from '@/ui/theme';
 
 import { formatAverage } from '../../shared/format';
 import { PlayerHeading, type PlayerHeadingProps } from '../player-heading';
+import { useBoardScale } from '../use-board-scale';
+
+// A fixed height keeps the digits the same size whether or not there is a hint.
+const HINT_HEIGHT = 52;
+const HINT_FONT_SIZE = 24;
 
 type Props = PlayerHeadingProps &
   Readonly<{
@@ -28,6 +33,7 @@ export const DartsPanel = memo(function DartsPanel({
   ...heading
 }: Props): ReactNode {
   const theme = useTheme();
+  const scale = useBoardScale();
   const { player } = heading;
   const isThrowing = heading.turnLabel !== null;
   const colors = (isThrowing ? theme.accent : theme.idlePanel)[player];
@@ -40,7 +46,8 @@ export const DartsPanel = memo(function DartsPanel({
     preset: 'label',
     color,
     isCentered: true,
-    maxFontSizeMultiplier: 1,
+    allowFontScaling: false,
+    style: styles.detailText,
   } as const;
 
   return (
@@ -49,7 +56,7 @@ export const DartsPanel = memo(function DartsPanel({
         <PlayerHeading {...heading} colors={colors} isStacked />
       </View>
       <Digits value={remaining} digitCount={3} color={color} testID={`remaining-${player}`} />
-      <View style={styles.hint}>
+      <View style={[styles.hint, { height: HINT_HEIGHT * scale }]}>
         {hint !== null && matchPointLabel !== null && (
           <Text {...detailProps} testID={`match-point-${player}`}>
             {matchPointLabel}
@@ -60,7 +67,7 @@ export const DartsPanel = memo(function DartsPanel({
             preset="display"
             color={color}
             isCentered
-            style={styles.hintText}
+            style={{ fontSize: HINT_FONT_SIZE * scale }}
             testID="checkout-hint"
           >
             {hint}
@@ -73,7 +80,8 @@ export const DartsPanel = memo(function DartsPanel({
           {formatAverage(average)}
         </Text>
       </View>
-      <View style={styles.detail}>
+      <View accessible style={styles.detail}>
+        {recentVisits !== '' && <Text {...detailProps}>Last</Text>}
         <Text {...detailProps} testID={`visits-${player}`}>
           {recentVisits}
         </Text>
@@ -85,8 +93,8 @@ export const DartsPanel = memo(function DartsPanel({
 const styles = StyleSheet.create({
   panel: { flex: 1, padding: SPACE.xs, paddingBottom: SPACE.s },
   heading: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
-  // Fixed heights keep the digits the same size whether or not these lines have text.
-  hint: { height: 48, justifyContent: 'center' },
-  hintText: { fontSize: 24 },
+  hint: { justifyContent: 'center' },
+
+  detailText: { fontSize: 13 },
   detail: { height: 19, flexDirection: 'row', justifyContent: 'center', gap: SPACE.xs },
 });

@@ -8,9 +8,9 @@ import { COMPACT_FONT_SCALE, Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
 import { useKeyPress } from '@/ui/use-key-press';
 
-import { formatCount } from '../../shared/format';
 import { PadKey } from './pad-key';
-import type { PadAction } from './use-visit-input';
+import type { PadAction } from './visit-input';
+import { formatCount } from '../../shared/format';
 
 const CANCEL: PadAction = { type: 'cancel' };
 const MISS_DOUBLE: PadAction = { type: 'record', entry: 'bust' };

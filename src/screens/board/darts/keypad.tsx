@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '@/ui/theme';
 
 import { PadKey, type KeyDefinition } from './pad-key';
-import type { PadAction } from './use-visit-input';
+import type { PadAction } from './visit-input';
 
 /** Below this window height, six rows of keys do not fit. */
 const MIN_TALL_WINDOW_HEIGHT = 400;
@@ -58,17 +58,22 @@ const SHORT_LAYOUT = {
 };
 
 type Props = Readonly<{
-  isEmpty: boolean;
+  isCoolingDown: boolean;
   isLocked: boolean;
   onAction: (action: PadAction) => void;
 }>;
 
-export const Keypad = memo(function Keypad({ isEmpty, isLocked, onAction }: Props): ReactNode {
+export const Keypad = memo(function Keypad({
+  isCoolingDown,
+  isLocked,
+  onAction,
+}: Props): ReactNode {
   const { height } = useWindowDimensions();
   const { rows, sideColumn } = height < MIN_TALL_WINDOW_HEIGHT ? SHORT_LAYOUT : TALL_LAYOUT;
 
   function renderKey(key: KeyDefinition): ReactNode {
-    const disabled = isLocked || (key === ENTER && isEmpty);
+    const isOneTapEntry = key === BUST || COMMON_TOTALS.includes(key);
+    const disabled = isLocked || (isOneTapEntry && isCoolingDown);
     return <PadKey key={key.testID} {...key} disabled={disabled} onAction={onAction} />;
   }
 

@@ -5,7 +5,7 @@ import { TapTarget } from '@/ui/tap-target';
 import { Text } from '@/ui/text';
 import { createStyleHook, MIN_TOUCH_SIZE, RADIUS, SPACE, useTheme } from '@/ui/theme';
 
-import type { PadAction } from './use-visit-input';
+import type { PadAction } from './visit-input';
 
 export type KeyDefinition = Readonly<{
   label: string;

@@ -3,20 +3,22 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DartsTurn } from '@/domain/games/darts';
 import { FieldError } from '@/ui/field';
-import { COMPACT_FONT_SCALE, Text } from '@/ui/text';
-import { MIN_TOUCH_SIZE, SPACE } from '@/ui/theme';
+import { FittedText } from '@/ui/fitted-text';
+import { Text } from '@/ui/text';
+import { MIN_TOUCH_SIZE, SPACE, useTheme } from '@/ui/theme';
 import { useKeyPress } from '@/ui/use-key-press';
 
-import { useSendCommand } from '../../shared/use-send-command';
 import { FinishQuestion } from './finish-question';
 import { Keypad } from './keypad';
 import { useVisitInput } from './use-visit-input';
+import { useSendCommand } from '../../shared/use-send-command';
 
-type Props = Readonly<{ turn: DartsTurn; wasBust: boolean; isLocked: boolean }>;
+type Props = Readonly<{ turn: DartsTurn; notice: string | null; isLocked: boolean }>;
 
-export function VisitPad({ turn, wasBust, isLocked }: Props): ReactNode {
+export function VisitPad({ turn, notice, isLocked }: Props): ReactNode {
+  const theme = useTheme();
   const sendCommand = useSendCommand();
-  const { typed, error, isAskingDarts, dispatchAction } = useVisitInput(turn);
+  const { typed, error, finishingTurn, isCoolingDown, dispatchAction } = useVisitInput(turn);
   const isEmpty = typed === '';
 
   const digitKeys = Array.from(
@@ -24,7 +26,7 @@ export function VisitPad({ turn, wasBust, isLocked }: Props): ReactNode {
     (_, digit) => [String(digit), () => dispatchAction({ type: 'digit', digit })] as const,
   );
   useKeyPress(
-    isAskingDarts || isLocked
+    finishingTurn || isLocked
       ? {}
       : {
           ...Object.fromEntries(digitKeys),
@@ -35,7 +37,7 @@ export function VisitPad({ turn, wasBust, isLocked }: Props): ReactNode {
         },
   );
 
-  if (isAskingDarts) return <FinishQuestion turn={turn} onAction={dispatchAction} />;
+  if (finishingTurn) return <FinishQuestion turn={finishingTurn} onAction={dispatchAction} />;
   return (
     <View style={styles.pad}>
       <View style={styles.display}>
@@ -46,16 +48,16 @@ export function VisitPad({ turn, wasBust, isLocked }: Props): ReactNode {
           </Text>
         )}
         {isEmpty && error === undefined && (
-          <Text
-            preset={wasBust ? 'error' : 'caption'}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          <FittedText
+            text={notice ?? "Enter the visit's total"}
+            height={notice === null ? 24 : 36}
+            color={notice === null ? theme.mutedText : theme.text}
+            isCentered
             testID="visit-prompt"
-          >
-            {wasBust ? 'Bust: no score for that visit' : "Enter the visit's total"}
-          </Text>
+          />
         )}
       </View>
-      <Keypad isEmpty={isEmpty} isLocked={isLocked} onAction={dispatchAction} />
+      <Keypad isCoolingDown={isCoolingDown} isLocked={isLocked} onAction={dispatchAction} />
     </View>
   );
 }

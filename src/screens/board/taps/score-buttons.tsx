@@ -2,17 +2,18 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Player } from '@/domain/player';
+import { Icon } from '@/ui/icon';
 import { TapTarget } from '@/ui/tap-target';
-import { Text } from '@/ui/text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE, type ColorPair } from '@/ui/theme';
 
 import { useSendCommand } from '../../shared/use-send-command';
+
+const ICON_PROPS = { size: 30, strokeWidth: 3 };
 
 type Props = Readonly<{
   player: Player;
   name: string;
   colors: ColorPair;
-  matchPointLabel: string | null;
   isLocked: boolean;
   isCompact: boolean;
 }>;
@@ -21,7 +22,6 @@ export const ScoreButtons = memo(function ScoreButtons({
   player,
   name,
   colors: { background, foreground },
-  matchPointLabel,
   isLocked,
   isCompact,
 }: Props): ReactNode {
@@ -35,9 +35,7 @@ export const ScoreButtons = memo(function ScoreButtons({
         testID={`minus-${player}`}
         style={[styles.button, styles.minus, { borderColor: foreground }]}
       >
-        <Text preset="display" color={foreground}>
-          −1
-        </Text>
+        <Icon name="minusOne" color={foreground} {...ICON_PROPS} />
       </TapTarget>
       <TapTarget
         label={`Add a point for ${name}`}
@@ -46,19 +44,7 @@ export const ScoreButtons = memo(function ScoreButtons({
         testID={`plus-${player}`}
         style={[styles.button, styles.plus, { backgroundColor: foreground }]}
       >
-        <Text preset="display" color={background}>
-          +1
-        </Text>
-        {matchPointLabel !== null && (
-          <Text
-            preset="display"
-            color={background}
-            style={styles.matchPoint}
-            testID={`match-point-${player}`}
-          >
-            {matchPointLabel}
-          </Text>
-        )}
+        <Icon name="plusOne" color={background} {...ICON_PROPS} />
       </TapTarget>
     </View>
   );
@@ -68,13 +54,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.xl, height: 58 },
   compact: { height: MIN_TOUCH_SIZE },
   button: {
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.m,
     borderRadius: RADIUS.control,
   },
   minus: { width: 72, borderWidth: 2 },
   plus: { flex: 1 },
-  matchPoint: { fontSize: 24 },
 });

@@ -1,19 +1,22 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getSideOrder } from '@/domain/match';
+import { getDigitCount } from '@/ui/digits';
 import { createStyleHook } from '@/ui/theme';
 import { useIsLandscape } from '@/ui/use-is-landscape';
 import { useKeyPress } from '@/ui/use-key-press';
 
-import { getDigitCount } from '../../shared/score-card';
 import { useSendCommand } from '../../shared/use-send-command';
 import { getMatchPointLabel, getTurnLabel, type BoardProps } from '../board-status';
 import { TapHalf } from './tap-half';
 
+const MIN_ONE_ROW_HEADING_WIDTH = 350;
+
 export function TapBoard({ match, gamesWon }: BoardProps): ReactNode {
   const styles = useStyles();
   const isLandscape = useIsLandscape();
+  const halfWidth = useWindowDimensions().width / (isLandscape ? 2 : 1);
   const sendCommand = useSendCommand();
   const sides = getSideOrder(match);
 
@@ -43,6 +46,7 @@ export function TapBoard({ match, gamesWon }: BoardProps): ReactNode {
           matchPointLabel={getMatchPointLabel({ match, gamesWon }, player)}
           isLocked={match.status !== 'in_progress'}
           isCompact={isLandscape}
+          isNarrow={halfWidth < MIN_ONE_ROW_HEADING_WIDTH}
         />
       ))}
     </View>

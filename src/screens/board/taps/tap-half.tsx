@@ -17,9 +17,9 @@ type Props = PlayerHeadingProps &
   Readonly<{
     score: number;
     digitCount: number;
-    matchPointLabel: string | null;
     isLocked: boolean;
     isCompact: boolean;
+    isNarrow: boolean;
   }>;
 
 export const TapHalf = memo(function TapHalf({
@@ -27,6 +27,8 @@ export const TapHalf = memo(function TapHalf({
   digitCount,
   turnLabel,
   gamesWon,
+  matchPointLabel,
+  isNarrow,
   ...props
 }: Props): ReactNode {
   const { player, name, isLocked, isCompact } = props;
@@ -41,6 +43,8 @@ export const TapHalf = memo(function TapHalf({
         name={name}
         turnLabel={turnLabel}
         gamesWon={gamesWon}
+        matchPointLabel={matchPointLabel}
+        isStacked={isNarrow}
         colors={colors}
       />
       <TapTarget
