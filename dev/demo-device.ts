@@ -37,6 +37,6 @@ async function openSampleConnection(): Promise<Connection> {
 export const demoDevice: Device = {
   ...expoDevice,
   openConnection: openSampleConnection,
-  // Every connection is already a new in-memory database.
+  // The real device would redirect the real app to a new file.
   switchToNewDatabase: () => Promise.resolve(),
 };

@@ -6,7 +6,6 @@ export type Connection = {
   runAsync(source: string, params: SqlValue[]): Promise<unknown>;
   getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
   withTransactionAsync(task: () => Promise<void>): Promise<void>;
-  closeAsync(): Promise<void>;
 };
 
 export type TextFile = Readonly<{ name: string; mimeType: string; text: string }>;

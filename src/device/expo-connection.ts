@@ -32,6 +32,5 @@ export async function openExpoConnection(name: string): Promise<Connection> {
     runAsync: async (source, params) => (await getStatement(source)).executeAsync(params),
     execAsync: (source) => database.execAsync(source),
     withTransactionAsync: (task) => database.withTransactionAsync(task),
-    closeAsync: () => database.closeAsync(),
   };
 }

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { createActor, type Actor } from 'xstate';
 
 import type { Device } from '@/device/device';
@@ -23,6 +23,8 @@ export type Store = Readonly<{
 }>;
 
 function createQueryClient(settings: Settings): QueryClient {
+  // The default, a zero timeout, delivers each result after the next frame.
+  notifyManager.setScheduler((notify) => queueMicrotask(notify));
   const queryClient = new QueryClient({
     defaultOptions: {
       // The default networkMode would pause these local queries while the device is offline.
@@ -34,15 +36,13 @@ function createQueryClient(settings: Settings): QueryClient {
   return queryClient;
 }
 
-/** If a statement finds the file corrupt, the database is closed and `onCorruption` is called. */
+/** `onCorruption` is called whenever a statement finds the database file corrupt. */
 export function openStore(
   device: Device,
   onCorruption: (error: StorageError) => void,
 ): StorageResult<Store> {
   return openMigratedConnection(device).andThen((connection) => {
-    const database = createDatabase(connection, (error) => {
-      void database.close().map(() => onCorruption(error));
-    });
+    const database = createDatabase(connection, onCorruption);
     return database
       .runQuery((sql) => Promise.all([loadUnfinishedMatch(sql), loadSettings(sql)]))
       .map(([stored, settings]) => ({
@@ -50,8 +50,7 @@ export function openStore(
         database,
         liveMatch: createActor(liveMatchMachine, { input: { database, stored } }).start(),
         queryClient: createQueryClient(settings),
-      }))
-      .orTee(database.close);
+      }));
   });
 }
 

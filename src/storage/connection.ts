@@ -6,11 +6,15 @@ import { MIGRATIONS } from './migrations';
 import { selectRow } from './sql';
 import { createStorageError, type StorageError } from './storage-error';
 
-async function configureConnection(connection: Connection): Promise<Result<void, StorageError>> {
+async function configureConnection(
+  connection: Connection | 'locked',
+): Promise<Result<Connection, StorageError>> {
+  if (connection === 'locked') return err({ kind: 'locked', message: 'The database is locked' });
+
   // Must precede the first read: without shared memory, a browser opens WAL only in this mode.
   await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
 
-  // Read before any write, so that a damaged or newer file stays untouched.
+  // Read before any write, so that a corrupt or newer file stays untouched.
   const { user_version: version } = await selectRow<{ user_version: number }>(
     connection,
     'PRAGMA user_version',
@@ -33,26 +37,18 @@ async function configureConnection(connection: Connection): Promise<Result<void,
       connection.execAsync(`${migration} PRAGMA user_version = ${index + 1};`),
     );
   }
-  return ok();
+  return ok(connection);
 }
 
-/** Closes a connection that already failed; a further error from it adds no information. */
-export function closeConnection(connection: Connection): Promise<void> {
-  return connection.closeAsync().catch(() => undefined);
-}
-
-/** Opens the device's database and migrates it to the current schema. */
+/**
+ * Opens the device's database and migrates it to the current schema. A connection is never closed:
+ * closing checkpoints the WAL, which would write to a corrupt or newer file.
+ */
 export function openMigratedConnection(
   device: Pick<Device, 'openConnection'>,
 ): ResultAsync<Connection, StorageError> {
-  return ResultAsync.fromPromise(device.openConnection(), createStorageError).andThen(
-    (connection) => {
-      if (connection === 'locked') {
-        return err<never, StorageError>({ kind: 'locked', message: 'The database is locked' });
-      }
-      return ResultAsync.fromPromise(configureConnection(connection), createStorageError)
-        .andThen((result) => result.map(() => connection))
-        .orTee(() => closeConnection(connection));
-    },
-  );
+  return ResultAsync.fromPromise(
+    device.openConnection().then(configureConnection),
+    createStorageError,
+  ).andThen((result) => result);
 }

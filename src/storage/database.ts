@@ -2,7 +2,6 @@ import { ResultAsync } from 'neverthrow';
 
 import type { Connection } from '@/device/device';
 
-import { closeConnection } from './connection';
 import type { Sql } from './sql';
 import { createStorageError, type StorageError } from './storage-error';
 
@@ -12,7 +11,6 @@ export type StorageResult<T> = ResultAsync<T, StorageError>;
 export type Database = Readonly<{
   runQuery: <T>(task: Task<T>) => StorageResult<T>;
   runTransaction: <T>(task: Task<T>) => StorageResult<T>;
-  close: () => StorageResult<void>;
 }>;
 
 /**
@@ -44,9 +42,5 @@ export function createDatabase(
     });
   }
 
-  return {
-    runQuery: enqueueTask,
-    runTransaction,
-    close: () => enqueueTask(() => closeConnection(connection)),
-  };
+  return { runQuery: enqueueTask, runTransaction };
 }

@@ -14,7 +14,6 @@ export type ButtonProps = Readonly<{
   onPress: PressHandler;
   variant?: 'primary' | 'secondary' | 'quiet' | 'danger';
   disabled?: boolean;
-  isRepeatable?: boolean;
   testID?: string;
   style?: StyleProp<ViewStyle>;
 }>;

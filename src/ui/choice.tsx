@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './icon';
@@ -25,7 +25,7 @@ type OptionButtonProps<Value> = Option<Value> &
     onSelect: (value: Value) => void;
   }>;
 
-export function OptionButton<Value>({
+function OptionControl<Value>({
   value,
   label,
   icon,
@@ -55,6 +55,9 @@ export function OptionButton<Value>({
     </Touchable>
   );
 }
+
+// The cast restores the type parameter that memo erases.
+export const OptionButton = memo(OptionControl) as typeof OptionControl;
 
 type ChoiceProps<Value> = Readonly<{
   /** The group's accessible name. */

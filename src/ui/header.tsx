@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './icon-button';
@@ -15,11 +15,11 @@ export type HeaderProps = Readonly<{
   isCompact?: boolean;
 }>;
 
-function BackButton(): ReactNode {
+const BackButton = memo(function BackButton(): ReactNode {
   // Covered screens stay mounted; only the focused one has the app's back control.
   const testID = useIsFocused() ? 'back' : undefined;
   return <IconButton icon="back" label="Back" onPress={goBack} testID={testID} />;
-}
+});
 
 export function Header({ title, subtitle, actions, isCompact }: HeaderProps): ReactNode {
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };

@@ -11,7 +11,6 @@ type Props = Readonly<{
   onPress: PressHandler;
   color?: string;
   disabled?: boolean;
-  isRepeatable?: boolean;
   testID?: string;
 }>;
 

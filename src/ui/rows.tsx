@@ -16,15 +16,12 @@ type LinkRowProps = AccessibilityProps &
     testID?: string;
   }>;
 
-export function LinkRowContent({
-  title,
-  caption,
-  icon,
-  isDestructive,
-}: Pick<LinkRowProps, 'title' | 'caption' | 'icon' | 'isDestructive'>): ReactNode {
+type LinkContentProps = Pick<LinkRowProps, 'title' | 'caption' | 'icon' | 'isDestructive'>;
+
+function LinkRowContent({ title, caption, icon, isDestructive }: LinkContentProps): ReactNode {
   const theme = useTheme();
   return (
-    <View style={styles.row}>
+    <>
       {icon && <Icon name={icon} />}
       <View style={styles.main}>
         <Text
@@ -36,6 +33,15 @@ export function LinkRowContent({
         {caption !== undefined && <Text preset="caption">{caption}</Text>}
       </View>
       <Icon name="forward" size={20} color={theme.mutedText} />
+    </>
+  );
+}
+
+/** A LinkRow's appearance, for use inside a larger control. */
+export function StaticLinkRow(props: LinkContentProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <LinkRowContent {...props} />
     </View>
   );
 }
@@ -48,7 +54,7 @@ export function LinkRow({
   ...props
 }: LinkRowProps): ReactNode {
   return (
-    <Touchable {...props}>
+    <Touchable {...props} style={styles.row}>
       <LinkRowContent title={title} caption={caption} icon={icon} isDestructive={isDestructive} />
     </Touchable>
   );

@@ -62,6 +62,8 @@ export function TapTarget({
       onPointerUp={completePress}
       onPointerCancel={cancelPress}
       onPointerLeave={cancelPress}
+      // Suppresses the emulated mouse events, which would delay the next frame.
+      onTouchEnd={(event) => event.cancelable && event.preventDefault()}
       style={[styles.target, style, getPressStyle(isPressed, disabled)]}
     >
       {children}

@@ -81,6 +81,6 @@ test('deleting all data leaves no name in the file', async () => {
   await saveWin(store, 'Priya');
   await playStoredMatch(store, '1', { names: { 1: 'Priya', 2: 'Jo' } });
   await deleteAllData(store);
-  await store.database.close();
+  expect(await runQuery(store, selectMatches, 'true')).toEqual([]);
   expect(Buffer.from(store.device.sqlite.export()).includes('Priya')).toBe(false);
 });

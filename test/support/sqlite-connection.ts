@@ -33,7 +33,6 @@ export function createConnection(sqlite, intercept: (statement: Statement) => un
     execAsync,
     getAllAsync,
     runAsync: getAllAsync,
-    closeAsync: async () => undefined,
     withTransactionAsync: (task) =>
       execAsync('BEGIN')
         .then(task)

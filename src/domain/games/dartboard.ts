@@ -55,6 +55,8 @@ const TOTALS_BEFORE_DART: Readonly<Record<DartCount, ReadonlySet<number>>> = {
   3: addDart(ONE_DART_TOTALS),
 };
 
+const THREE_DART_TOTALS = addDart(TOTALS_BEFORE_DART[3]);
+
 /** Lists the dart counts that can finish from `remaining`. Empty if there is no finish. */
 export function getFinishDartCounts(remaining: number, doubleOut: boolean): DartCount[] {
   return DART_COUNTS.filter((dartCount) =>
@@ -65,5 +67,5 @@ export function getFinishDartCounts(remaining: number, doubleOut: boolean): Dart
 }
 
 export function isPossibleTotal(total: number): boolean {
-  return total === 0 || getFinishDartCounts(total, false).length > 0;
+  return THREE_DART_TOTALS.has(total);
 }

@@ -11,7 +11,7 @@ import { BoardMenu } from './board-menu';
 import { BoardPrompt } from './board-prompt';
 import { getPrompt, type BoardProps } from './board-status';
 import { formatGame, formatSeriesPosition, joinDetails } from '../shared/format';
-import { useSendCommand } from '../shared/use-send-command';
+import { UndoButton } from './undo-button';
 
 const MIN_FULL_TITLE_WIDTH = 370;
 
@@ -27,26 +27,22 @@ type BarProps = Readonly<{
 }>;
 
 const HeaderBar = memo(function HeaderBar(props: BarProps): ReactNode {
-  const sendCommand = useSendCommand();
+  const openRules = useCallback(
+    () => router.navigate(`/rules?game=${props.gameType}`),
+    [props.gameType],
+  );
   const isNarrow = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH;
   const actions = (
     <>
       {props.prompt && (
         <BoardPrompt key={props.prompt} prompt={props.prompt} target={props.target} />
       )}
-      <IconButton
-        icon="undo"
-        label="Undo"
-        isRepeatable
-        disabled={!props.isUndoEnabled || props.isLocked}
-        onPress={() => void sendCommand({ type: 'UNDO' })}
-        testID="undo"
-      />
+      <UndoButton disabled={!props.isUndoEnabled || props.isLocked} />
       <IconButton
         icon="rules"
         label="Rules"
         disabled={props.isLocked}
-        onPress={() => router.navigate(`/rules?game=${props.gameType}`)}
+        onPress={openRules}
         testID="board-rules"
       />
       <IconButton

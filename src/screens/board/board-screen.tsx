@@ -25,22 +25,36 @@ function BoardBody({ match, gamesWon }: BoardProps): ReactNode {
   return <TapBoard match={match} gamesWon={gamesWon} />;
 }
 
-function Board({ match }: Readonly<{ match: Match }>): ReactNode {
-  const gamesWon = useGamesWon(match.series);
-  useKeepAwake();
-  useWinSheet();
+function LiveBoard({ gamesWon }: Pick<BoardProps, 'gamesWon'>): ReactNode {
+  // A saved or discarded match stays on screen until the navigation away from it completes.
+  const match = useLiveMatch((next) => next !== null);
+  if (!match) return null;
   return (
-    <ScreenFrame>
+    <>
       <BoardHeader match={match} gamesWon={gamesWon} />
       <BoardBody match={match} gamesWon={gamesWon} />
       <Announcement text={describeBoard({ match, gamesWon })} />
+    </>
+  );
+}
+
+function BoardFrame({ series }: Pick<Match, 'series'>): ReactNode {
+  useKeepAwake();
+  useWinSheet();
+  return (
+    <ScreenFrame isBackdrop>
+      <LiveBoard gamesWon={useGamesWon(series)} />
       <ScreenToasts position={TOAST_POSITION} />
     </ScreenFrame>
   );
 }
 
 export function BoardScreen(): ReactNode {
-  // A saved or discarded match stays on screen until the navigation away from it completes.
-  const match = useLiveMatch((next) => next !== null);
-  return match ? <Board match={match} /> : <MissingScreen title="No match is being played" />;
+  // Renders once per match. Only LiveBoard renders on a tap.
+  const match = useLiveMatch((next, current) => next !== null && next.id !== current?.id);
+  return match ? (
+    <BoardFrame series={match.series} />
+  ) : (
+    <MissingScreen title="No match is being played" />
+  );
 }

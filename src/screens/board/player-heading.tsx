@@ -9,6 +9,8 @@ import { RADIUS, SPACE, type ColorPair } from '@/ui/theme';
 import { useBoardScale } from './use-board-scale';
 
 const NAME_HEIGHT = 32;
+/** Reserved on both sides, so that a name keeps its size when the turn passes. */
+const BADGE_WIDTH = 62;
 const BADGE_HEIGHT = 28;
 const LABEL_FONT_SIZE = 20;
 
@@ -82,16 +84,15 @@ export const PlayerHeading = memo(function PlayerHeading({
       >
         {gamesWon !== undefined && renderCounter('Games', gamesWon, `games-${player}`)}
         {legsWon !== undefined && renderCounter('Legs', legsWon, `score-${player}`)}
-        {turnLabel !== null && (
-          <View
-            style={[
-              styles.badge,
-              { backgroundColor: foreground, paddingHorizontal: SPACE.s * scale },
-            ]}
-          >
-            {renderLabel(turnLabel, `turn-${player}`, background)}
-          </View>
-        )}
+        <View
+          style={[
+            styles.badge,
+            { width: BADGE_WIDTH * scale },
+            turnLabel !== null && { backgroundColor: foreground },
+          ]}
+        >
+          {turnLabel !== null && renderLabel(turnLabel, `turn-${player}`, background)}
+        </View>
         {matchPointLabel && renderLabel(matchPointLabel, `match-point-${player}`)}
       </View>
     </View>

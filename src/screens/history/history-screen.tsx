@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { GAME_IDS, GAMES, type GameId } from '@/domain/games/catalog';
+import { useHistory } from '@/state/queries';
 import { Choice, type Option } from '@/ui/choice';
 import { Input } from '@/ui/field';
 import { Notice } from '@/ui/notice';
@@ -60,7 +61,11 @@ export function HistoryScreen(): ReactNode {
         value={gameType}
         onChange={setGameType}
       />
-      <MatchList filter={filter} emptyState={<EmptyHistory {...filter} />} />
+      <MatchList
+        query={useHistory(filter)}
+        scrollResetKey={JSON.stringify(filter)}
+        emptyState={<EmptyHistory {...filter} />}
+      />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { Match } from '@/domain/match';
 import { RowCard } from '@/ui/card';
-import { LinkRowContent } from '@/ui/rows';
+import { StaticLinkRow } from '@/ui/rows';
 import { Touchable } from '@/ui/touchable';
 
 import { formatGame, formatRemaining, joinDetails } from '../shared/format';
@@ -15,7 +15,7 @@ export function ResumeCard({ match }: Readonly<{ match: Match }>): ReactNode {
   return (
     <Touchable onPress={() => router.navigate('/board')} testID="resume-match">
       <RowCard>
-        <LinkRowContent
+        <StaticLinkRow
           icon={gameType}
           title="Resume match"
           caption={joinDetails(formatGame(match), status, formatRemaining(match))}

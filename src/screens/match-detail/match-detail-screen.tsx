@@ -6,6 +6,7 @@ import type { FinishedMatch } from '@/domain/match';
 import { useSavedMatch } from '@/state/queries';
 import { Button } from '@/ui/button';
 import { RowCard } from '@/ui/card';
+import { Deferred } from '@/ui/deferred';
 import { Dialog } from '@/ui/dialog';
 import { IconButton } from '@/ui/icon-button';
 import { goBack } from '@/ui/navigation';
@@ -74,8 +75,10 @@ function MatchDetail({ match }: Readonly<{ match: FinishedMatch }>): ReactNode {
       </RowCard>
       <MatchTimeline match={match} />
       <MatchFacts match={match} />
-      <MatchStatistics match={match} />
-      {match.scoring.kind !== 'taps' && <MatchLog match={match} />}
+      <Deferred>
+        <MatchStatistics match={match} />
+        {match.scoring.kind !== 'taps' && <MatchLog match={match} />}
+      </Deferred>
       {dialog === 'names' && <CorrectNamesDialog match={match} onClose={closeDialog} />}
       {dialog === 'delete' && (
         <Dialog

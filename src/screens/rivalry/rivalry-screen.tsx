@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import type { ByPlayer } from '@/domain/player';
 import { getPairing } from '@/domain/rivalry';
 import { getRematchSetup } from '@/domain/setup';
-import { useMatchSummary, useRivalryRecord } from '@/state/queries';
+import { useHistory, useMatchSummary, useRivalryRecord } from '@/state/queries';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { Notice } from '@/ui/notice';
@@ -18,6 +18,7 @@ import { useStartMatch } from '../shared/use-start-match';
 
 function Rivalry({ names }: Readonly<{ names: ByPlayer<string> }>): ReactNode {
   const query = useRivalryRecord(names);
+  const matchesQuery = useHistory({ pair: getPairing(names) });
   const { requestStart, discardDialog } = useStartMatch();
   const [isRenaming, setIsRenaming] = useState(false);
   const latestMatch = query.data?.latestMatch;
@@ -55,7 +56,7 @@ function Rivalry({ names }: Readonly<{ names: ByPlayer<string> }>): ReactNode {
       {query.isError && <LoadFailure query={query} />}
       {query.data && (
         <MatchList
-          filter={{ pair: getPairing(names) }}
+          query={matchesQuery}
           header={<RivalryOverview names={names} record={query.data} />}
           emptyState={emptyState}
         />

@@ -1,12 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import type { HistoryFilter, MatchSummary } from '@/domain/history';
-import { useHistory } from '@/state/queries';
+import type { MatchSummary } from '@/domain/history';
 
 import { MatchRow } from './match-row';
-import { PagedList } from './paged-list';
+import { PagedList, type PagedListProps } from './paged-list';
 
-type Props = Readonly<{ filter: HistoryFilter; header?: ReactElement; emptyState: ReactNode }>;
+type Props = Omit<PagedListProps<MatchSummary>, 'getKey' | 'renderRow'>;
 
 function getMatchId(match: MatchSummary): string {
   return match.id;
@@ -16,14 +15,6 @@ function renderMatchRow(match: MatchSummary): ReactNode {
   return <MatchRow match={match} />;
 }
 
-export function MatchList({ filter, ...props }: Props): ReactNode {
-  return (
-    <PagedList
-      {...props}
-      query={useHistory(filter)}
-      getKey={getMatchId}
-      renderRow={renderMatchRow}
-      scrollResetKey={JSON.stringify(filter)}
-    />
-  );
+export function MatchList(props: Props): ReactNode {
+  return <PagedList {...props} getKey={getMatchId} renderRow={renderMatchRow} />;
 }

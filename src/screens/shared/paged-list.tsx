@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { PagedQuery } from '@/state/use-database-query';
@@ -9,13 +9,18 @@ import { SPACE } from '@/ui/theme';
 
 import { LoadFailure } from './notices';
 
+const DRAW_DISTANCE = 300;
+
 /** In screen heights before the end. */
 const LOAD_THRESHOLD = 8;
 
 // With it enabled, a row that Undo restores at the top would be inserted above the viewport.
 const VISIBLE_POSITION_OPTIONS = { disabled: true };
 
-type Props<Item> = Readonly<{
+// The default batch of 2 needs a layout pass for every two rows of the first screen.
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
+
+export type PagedListProps<Item> = Readonly<{
   query: PagedQuery<Item>;
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
@@ -32,8 +37,10 @@ export function PagedList<Item>({
   header,
   emptyState,
   scrollResetKey,
-}: Props<Item>): ReactNode {
+}: PagedListProps<Item>): ReactNode {
   const list = useRef<FlashListRef<Item>>(null);
+  // Rows outside the viewport are rendered after the first paint.
+  const drawDistance = useDeferredValue(query.data ? DRAW_DISTANCE : 0, 0);
   const items = query.data;
 
   useEffect(() => list.current?.scrollToTop({ animated: false }), [scrollResetKey]);
@@ -55,6 +62,8 @@ export function PagedList<Item>({
       onEndReached={query.loadNextPage}
       onEndReachedThreshold={LOAD_THRESHOLD}
       maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
+      drawDistance={drawDistance}
+      overrideProps={FIRST_RENDER_OPTIONS}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       testID="list"

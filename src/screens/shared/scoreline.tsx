@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { getLeader, type ByPlayer } from '@/domain/player';
+import { getLeader, type ByPlayer, type Player } from '@/domain/player';
 
 import { isolateName } from './format';
 
@@ -9,12 +9,13 @@ type Props = Readonly<{ names: ByPlayer<string>; scores: ByPlayer<number> }>;
 
 /** Inline text such as "Sam 11 – 7 Jo", with the leading side in bold. */
 export function Scoreline({ names, scores }: Props): ReactNode {
-  const leader = getLeader(scores);
+  const renderSide = (player: Player, text: string): ReactNode =>
+    player === getLeader(scores) ? <Text style={styles.leader}>{text}</Text> : text;
   return (
     <>
-      <Text style={leader === 1 && styles.leader}>{`${isolateName(names[1])} ${scores[1]}`}</Text>
+      {renderSide(1, `${isolateName(names[1])} ${scores[1]}`)}
       {' – '}
-      <Text style={leader === 2 && styles.leader}>{`${scores[2]} ${isolateName(names[2])}`}</Text>
+      {renderSide(2, `${scores[2]} ${isolateName(names[2])}`)}
     </>
   );
 }

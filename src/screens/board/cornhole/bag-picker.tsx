@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BAGS_PER_ROUND } from '@/domain/games/cornhole';
@@ -22,7 +22,7 @@ type Props = Readonly<{
   bags: Bags;
   /** Directly below the player's panel, the picker needs no name of its own. */
   isBelowPanel: boolean;
-  onChange: (player: Player, bags: Bags) => void;
+  onChange: (player: Player, change: Partial<Bags>) => void;
 }>;
 
 export const BagPicker = memo(function BagPicker({
@@ -35,10 +35,13 @@ export const BagPicker = memo(function BagPicker({
   const theme = useTheme();
   const styles = useStyles();
 
-  function changeCount(kind: keyof Bags, count: number): void {
-    const next = { ...bags, [kind]: count };
-    onChange(player, { in: next.in, on: Math.min(next.on, BAGS_PER_ROUND - next.in) });
-  }
+  const changeHandlers = useMemo(
+    () => ({
+      in: (count: number) => onChange(player, { in: count }),
+      on: (count: number) => onChange(player, { on: count }),
+    }),
+    [player, onChange],
+  );
 
   return (
     <View
@@ -65,7 +68,7 @@ export const BagPicker = memo(function BagPicker({
                 testID: `${kind}-${player}-${count}`,
               }))}
               value={bags[kind]}
-              onChange={(count) => changeCount(kind, count)}
+              onChange={changeHandlers[kind]}
             />
           </View>
         </View>

@@ -1,11 +1,12 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { cancelPoints, createRound, getDropScore } from '@/domain/games/cornhole';
+import { BAGS_PER_ROUND, cancelPoints, createRound, getDropScore } from '@/domain/games/cornhole';
 import { getSideOrder, type Bags, type Match } from '@/domain/match';
 import type { ByPlayer, Player } from '@/domain/player';
-import { Button } from '@/ui/button';
-import { MIN_TOUCH_SIZE, SPACE } from '@/ui/theme';
+import { TapTarget } from '@/ui/tap-target';
+import { COMPACT_FONT_SCALE, Text } from '@/ui/text';
+import { MIN_TOUCH_SIZE, RADIUS, SPACE, useTheme } from '@/ui/theme';
 import { useCooldown } from '@/ui/use-cooldown';
 
 import { BagPicker } from './bag-picker';
@@ -27,14 +28,20 @@ function describeRound(match: Match, bags: ByPlayer<Bags>): string {
 type Props = Readonly<{ match: Match; isLandscape: boolean }>;
 
 export function RoundPad({ match, isLandscape }: Props): ReactNode {
+  const { primary } = useTheme();
   const sendCommand = useSendCommand();
   const [bags, setBags] = useState(NO_BAGS);
   const [isCoolingDown, startCooldown] = useCooldown(EMPTY_ROUND_COOLDOWN_MS);
   // The second tap of a double tap would enter the cleared pad as a wash.
   const isDoubleTap = isCoolingDown && bags === NO_BAGS;
 
-  const changeBags = useCallback((player: Player, playerBags: Bags) => {
-    setBags((current) => ({ ...current, [player]: playerBags }));
+  const description = describeRound(match, bags);
+
+  const changeBags = useCallback((player: Player, change: Partial<Bags>) => {
+    setBags((current) => {
+      const next = { ...current[player], ...change };
+      return { ...current, [player]: { ...next, on: Math.min(next.on, BAGS_PER_ROUND - next.in) } };
+    });
   }, []);
 
   async function enterRound(): Promise<void> {
@@ -58,14 +65,27 @@ export function RoundPad({ match, isLandscape }: Props): ReactNode {
           />
         ))}
       </View>
-      <Button
-        label={describeRound(match, bags)}
-        isRepeatable
+      <TapTarget
+        label={description}
         disabled={isDoubleTap || match.status !== 'in_progress'}
-        onPress={() => void enterRound()}
+        onTap={() => void enterRound()}
         testID="round-enter"
-        style={isLandscape && styles.compactButton}
-      />
+        style={[
+          styles.button,
+          isLandscape && styles.compactButton,
+          { backgroundColor: primary.background },
+        ]}
+      >
+        <Text
+          preset="label"
+          color={primary.foreground}
+          isCentered
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.buttonText}
+        >
+          {description}
+        </Text>
+      </TapTarget>
     </View>
   );
 }
@@ -75,5 +95,12 @@ const styles = StyleSheet.create({
   compactPad: { gap: SPACE.xs, paddingVertical: SPACE.xs },
   pickers: { gap: SPACE.s },
   sideBySide: { flexDirection: 'row' },
+  button: {
+    minHeight: 54,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.m,
+    borderRadius: RADIUS.control,
+  },
+  buttonText: { fontSize: 16, fontWeight: '700' },
   compactButton: { minHeight: MIN_TOUCH_SIZE },
 });
