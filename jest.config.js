@@ -19,9 +19,9 @@ function createScreenProject(platform, preset) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/screens/*.test.tsx'],
     transform: createTransform(preset),
-    // marked ships only as an ES module.
+    // These two resolve to untranspiled ES modules.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(marked|'),
+      pattern.replace('(?!(', '(?!(marked|react-freeze|'),
     ),
     resolver: '<rootDir>/test/support/jest-resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -6,7 +6,7 @@ import { createStyleHook } from './theme';
 
 const DRAG_THRESHOLD = 10;
 
-/** Phones use ReanimatedSwipeable. In a browser it adds 200 kB and doubles History's opening time. */
+/** Phones use ReanimatedSwipeable. In a browser it adds 200 kB gzipped and slows History's opening. */
 export function SwipeRow({ itemId, action, children }: SwipeRowProps): ReactNode {
   const styles = useStyles();
   const [swipe, setSwipe] = useState({ itemId, distance: 0 });

@@ -64,6 +64,8 @@ export function ScreenToasts(props: OutletProps): ReactNode {
 const useStyles = createStyleHook((theme) => ({
   outlet: {
     position: 'absolute',
+    left: 0,
+    right: 0,
     alignItems: 'center',
     gap: SPACE.s,
     paddingHorizontal: SPACE.l,

@@ -94,6 +94,7 @@ describe('the cornhole board', () => {
     const device = await renderBoard('', CORNHOLE_ROUNDS);
     device.failNextCommit();
     await tapControls('in-1-2', 'round-enter');
+    expectText('toast', "Couldn't record that round — try again");
     expectText('round-enter', '6 – 0 · Sam scores 6');
   });
 });

@@ -18,6 +18,12 @@ async function renderDetail(script, setup) {
   await tapControls('open-history', 'history-row');
 }
 
+async function deleteFirstRowByAccessibilityAction() {
+  const [row] = screen.getAllByTestId('history-row');
+  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  await advanceTime();
+}
+
 const countRows = () => screen.queryAllByTestId('history-row').length;
 
 describe('History', () => {
@@ -46,10 +52,7 @@ describe('History', () => {
   test('deletes through an accessibility action', async () => {
     const device = await renderWithResults('Sam Jo');
     await tapControls('open-history');
-    fireEvent(screen.getByTestId('history-row'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'delete' },
-    });
-    await advanceTime();
+    await deleteFirstRowByAccessibilityAction();
     expect(device.dumpTables().match).toEqual([]);
   });
 });
@@ -79,7 +82,7 @@ describe('a rivalry', () => {
     await renderWithResults('Sam Jo', 'Sam Jo', 'Jo Sam');
     await tapControls('open-rivalries', 'rivalry-row');
     expect(await screen.findByTestId('rivalry-record')).toHaveTextContent('2 – 1');
-    await tapControls('row-delete');
+    await deleteFirstRowByAccessibilityAction();
     expectText('rivalry-record', '2 – 0');
   });
 

@@ -109,6 +109,7 @@ export async function runForceQuits(seed: number, killCount: number) {
     const app = new BrowserApp(server.url);
     await app.launchApp();
     await app.startMatch([], { target: '999' });
+    await app.tapControl('back');
     let stored = { savedCount: 0, points: '' };
     for (let index = 0; index < Math.min(remaining, KILLS_PER_PROFILE); index += 1) {
       const runTrial = random.getBoolean(0.75) ? killDuringPlay : killDuringRestore;

@@ -12,7 +12,7 @@ const NOTCHED_PHONE = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-const GESTURE_TEST_ID_PATTERN = /^(plus|minus|digits|key|total|finish)-/;
+const GESTURE_TEST_ID_PATTERN = /^(plus|minus|digits|key|total|finish|undo|round-enter|row-delete)/;
 
 export function advanceTime(durationMs = 0) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));

@@ -10,8 +10,8 @@ import { IconButton } from '@/ui/icon-button';
 import { BoardMenu } from './board-menu';
 import { BoardPrompt } from './board-prompt';
 import { getPrompt, type BoardProps } from './board-status';
-import { formatGame, formatSeriesPosition, joinDetails } from '../shared/format';
 import { UndoButton } from './undo-button';
+import { formatGame, formatSeriesPosition, joinDetails } from '../shared/format';
 
 const MIN_FULL_TITLE_WIDTH = 370;
 

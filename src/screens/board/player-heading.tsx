@@ -66,7 +66,7 @@ export const PlayerHeading = memo(function PlayerHeading({
   }
 
   return (
-    <View style={!isStacked && styles.row}>
+    <View style={isStacked ? styles.stacked : styles.row}>
       <View style={!isStacked && styles.name}>
         <FittedText
           text={name}
@@ -75,13 +75,8 @@ export const PlayerHeading = memo(function PlayerHeading({
           testID={`player-${player}`}
         />
       </View>
-      <View
-        style={[
-          styles.row,
-          isStacked ? styles.spread : styles.reversed,
-          { height: BADGE_HEIGHT * scale },
-        ]}
-      >
+      <View style={[styles.row, { height: BADGE_HEIGHT * scale }]}>
+        {matchPointLabel && renderLabel(matchPointLabel, `match-point-${player}`)}
         {gamesWon !== undefined && renderCounter('Games', gamesWon, `games-${player}`)}
         {legsWon !== undefined && renderCounter('Legs', legsWon, `score-${player}`)}
         <View
@@ -93,7 +88,6 @@ export const PlayerHeading = memo(function PlayerHeading({
         >
           {turnLabel !== null && renderLabel(turnLabel, `turn-${player}`, background)}
         </View>
-        {matchPointLabel && renderLabel(matchPointLabel, `match-point-${player}`)}
       </View>
     </View>
   );
@@ -102,9 +96,13 @@ export const PlayerHeading = memo(function PlayerHeading({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   name: { flex: 1 },
-  spread: { justifyContent: 'space-between' },
-  // Keeps the counter in position when the other badges appear.
-  reversed: { flexDirection: 'row-reverse' },
-  badge: { alignSelf: 'stretch', justifyContent: 'center', borderRadius: RADIUS.pill },
+  stacked: { marginBottom: SPACE.xs },
+  badge: {
+    marginLeft: 'auto',
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
   counter: { flexDirection: 'row', gap: SPACE.xs },
 });

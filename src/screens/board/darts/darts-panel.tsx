@@ -92,7 +92,7 @@ export const DartsPanel = memo(function DartsPanel({
 
 const styles = StyleSheet.create({
   panel: { flex: 1, padding: SPACE.xs, paddingBottom: SPACE.s },
-  heading: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
+  heading: { paddingHorizontal: SPACE.xs },
   hint: { justifyContent: 'center' },
 
   detailText: { fontSize: 13 },

@@ -5,6 +5,7 @@ import { TapTarget } from '@/ui/tap-target';
 import { Text } from '@/ui/text';
 import { createStyleHook, MIN_TOUCH_SIZE, RADIUS, SPACE, useTheme } from '@/ui/theme';
 
+import { useBoardScale } from '../use-board-scale';
 import type { PadAction } from './visit-input';
 
 export type KeyDefinition = Readonly<{
@@ -27,13 +28,18 @@ export const PadKey = memo(function PadKey({
 }: Props): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
+  const scale = useBoardScale();
   const color = variant === 'primary' ? theme.primary.foreground : theme.text;
   return (
     <TapTarget {...props} onTap={() => onAction(action)} style={[styles.base, styles[variant]]}>
       {icon ? (
-        <Icon name={icon} size={30} />
+        <Icon name={icon} size={30 * scale} />
       ) : (
-        <Text preset="display" color={color} style={variant === 'chip' && styles.chipText}>
+        <Text
+          preset="display"
+          color={color}
+          style={{ fontSize: (variant === 'chip' ? 20 : 28) * scale }}
+        >
           {props.label}
         </Text>
       )}
@@ -53,5 +59,4 @@ const useStyles = createStyleHook((theme) => ({
   chip: { borderRadius: RADIUS.pill, backgroundColor: theme.track },
   // Spans two keys and the gap between them.
   primary: { flexGrow: 2, flexBasis: SPACE.xs, backgroundColor: theme.primary.background },
-  chipText: { fontSize: 20 },
 }));

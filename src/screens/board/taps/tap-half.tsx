@@ -51,7 +51,7 @@ export const TapHalf = memo(function TapHalf({
         label={null}
         onTap={() => void sendCommand({ type: 'SCORE', player })}
         testID={`digits-${player}`}
-        style={styles.digits}
+        style={[styles.digits, !isCompact && styles.spacedDigits]}
       >
         <Digits
           value={score}
@@ -69,5 +69,6 @@ export const TapHalf = memo(function TapHalf({
 const styles = StyleSheet.create({
   half: { flex: 1, padding: SPACE.m, paddingTop: SPACE.s },
   compact: { paddingTop: 2, paddingBottom: SPACE.xs },
+  spacedDigits: { marginTop: SPACE.xs },
   digits: { flex: 1, marginBottom: DEAD_GAP },
 });
