@@ -20,7 +20,7 @@ export function runQuery(store: Store, query, ...args) {
   return unwrapResult(store.database.runQuery((sql) => query(sql, ...args)));
 }
 
-export async function sendScript(store: Store, script: string) {
+async function sendScript(store: Store, script: string) {
   for (const command of parseScript(script)) {
     const isEndCommand = command.type === 'SAVE' || command.type === 'DISCARD';
     await unwrapResult(isEndCommand ? endMatch(store, command.type) : sendCommand(store, command));
