@@ -11,7 +11,7 @@ export type HeaderProps = Readonly<{
   title: string;
   subtitle?: string;
   actions?: ReactNode;
-  /** Shrinks the title to make room for more actions. */
+  /** Shrinks the titles to make room for more actions. */
   isCompact?: boolean;
 }>;
 
@@ -36,7 +36,12 @@ export function Header({ title, subtitle, actions, isCompact }: HeaderProps): Re
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text preset="caption" testID="subtitle" {...textProps}>
+          <Text
+            preset="caption"
+            testID="subtitle"
+            style={isCompact && styles.compactSubtitle}
+            {...textProps}
+          >
             {subtitle}
           </Text>
         )}
@@ -51,4 +56,5 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   title: { fontSize: 16, fontWeight: '700' },
   compactTitle: { fontSize: 12 },
+  compactSubtitle: { fontSize: 11 },
 });

@@ -10,7 +10,9 @@ function findLayoutFaults() {
   const root = document.querySelector('[role=dialog]') ?? document.body;
   const findVisible = (selector) =>
     [...root.querySelectorAll(selector)].filter(
-      (element) => element.checkVisibility() && !element.closest('[inert], [role=status]'),
+      (element) =>
+        element.checkVisibility({ visibilityProperty: true }) &&
+        !element.closest('[inert], [role=status]'),
     );
   const findScroller = (element) =>
     !element || getComputedStyle(element).overflowY === 'auto'

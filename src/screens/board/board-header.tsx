@@ -13,7 +13,8 @@ import { getPrompt, type BoardProps } from './board-status';
 import { UndoButton } from './undo-button';
 import { formatGame, formatSeriesPosition, joinDetails } from '../shared/format';
 
-const MIN_FULL_TITLE_WIDTH = 370;
+const MIN_WIDTH_FOR_TITLE = 340;
+const MIN_WIDTH_FOR_TITLE_AND_PROMPT = 370;
 
 type BarProps = Readonly<{
   title: string;
@@ -31,7 +32,8 @@ const HeaderBar = memo(function HeaderBar(props: BarProps): ReactNode {
     () => router.navigate(`/rules?game=${props.gameType}`),
     [props.gameType],
   );
-  const isNarrow = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH;
+  const minWidth = props.prompt ? MIN_WIDTH_FOR_TITLE_AND_PROMPT : MIN_WIDTH_FOR_TITLE;
+  const isCompact = useWindowDimensions().width < minWidth;
   const actions = (
     <>
       {props.prompt && (
@@ -55,12 +57,7 @@ const HeaderBar = memo(function HeaderBar(props: BarProps): ReactNode {
     </>
   );
   return (
-    <Header
-      title={props.title}
-      subtitle={props.subtitle}
-      actions={actions}
-      isCompact={isNarrow && props.prompt !== null}
-    />
+    <Header title={props.title} subtitle={props.subtitle} actions={actions} isCompact={isCompact} />
   );
 });
 

@@ -7,6 +7,7 @@ import { getLeader, type ByPlayer } from '@/domain/player';
 import type { RivalryRecord } from '@/domain/rivalry';
 import { accumulateWins, findRuns, type Run } from '@/domain/timeline';
 import { Card, RowCard } from '@/ui/card';
+import { Deferred } from '@/ui/deferred';
 import { LinkRow, ValueRow } from '@/ui/rows';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
@@ -72,10 +73,12 @@ export const RivalryOverview = memo(function RivalryOverview({ names, record }: 
           testID="biggest-win"
         />
       </RowCard>
-      <RivalryTable names={names} record={record} />
-      <Text preset="strong" role="heading">
-        Their matches
-      </Text>
+      <Deferred>
+        <RivalryTable names={names} record={record} />
+        <Text preset="strong" role="heading">
+          Their matches
+        </Text>
+      </Deferred>
     </View>
   );
 });

@@ -39,9 +39,9 @@ export function PagedList<Item>({
   scrollResetKey,
 }: PagedListProps<Item>): ReactNode {
   const list = useRef<FlashListRef<Item>>(null);
-  // Rows outside the viewport are rendered after the first paint.
-  const drawDistance = useDeferredValue(query.data ? DRAW_DISTANCE : 0, 0);
   const items = query.data;
+  // Rows outside the viewport, which includes all rows below a header, wait for the first paint.
+  const isPainted = useDeferredValue(items !== undefined, false);
 
   useEffect(() => list.current?.scrollToTop({ animated: false }), [scrollResetKey]);
 
@@ -51,7 +51,7 @@ export function PagedList<Item>({
   return (
     <FlashList
       ref={list}
-      data={items}
+      data={header && !isPainted ? [] : items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
         <CardRow isFirst={index === 0} isLast={index === items.length - 1}>
@@ -62,7 +62,7 @@ export function PagedList<Item>({
       onEndReached={query.loadNextPage}
       onEndReachedThreshold={LOAD_THRESHOLD}
       maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
-      drawDistance={drawDistance}
+      drawDistance={isPainted ? DRAW_DISTANCE : 0}
       overrideProps={FIRST_RENDER_OPTIONS}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
