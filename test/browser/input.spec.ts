@@ -4,10 +4,7 @@ import { expectScore, test } from './fixtures';
 
 async function doubleTap(app, testID) {
   const center = await app.findCenter(testID);
-  await Promise.all([
-    app.tapPoint(center),
-    app.page.waitForTimeout(60).then(() => app.tapPoint(center)),
-  ]);
+  await Promise.all([app.tapPoint(center), app.tapPoint(center)]);
 }
 
 test('two fingers on the two halves score two points', async ({ app }) => {
