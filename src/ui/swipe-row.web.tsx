@@ -11,7 +11,8 @@ export function SwipeRow({ itemId, action, children }: SwipeRowProps): ReactNode
   const styles = useStyles();
   const [swipe, setSwipe] = useState({ itemId, distance: 0 });
   const drag = useRef<{ startX: number; startDistance: number; distance?: number } | null>(null);
-  const distance = swipe.itemId === itemId ? swipe.distance : 0;
+  if (swipe.itemId !== itemId) setSwipe({ itemId, distance: 0 });
+  const { distance } = swipe;
 
   function beginDrag({ nativeEvent }: PointerEvent): void {
     drag.current = { startX: nativeEvent.x, startDistance: distance };
