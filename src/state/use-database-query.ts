@@ -22,7 +22,7 @@ async function runOrThrow<T>({ database }: Store, task: Task<T>): Promise<T> {
   return result.value;
 }
 
-/** Runs `task` on mount, when `queryKey` changes, and after every write except board commands. */
+/** Runs `task` on mount, when `queryKey` changes, and after any write to saved data. */
 export function useDatabaseQuery<T>(queryKey: QueryKey, task: Task<T>): Query<T> {
   const store = useStore();
   return useQuery({ queryKey, queryFn: () => runOrThrow(store, task) }, store.queryClient);

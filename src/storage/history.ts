@@ -1,4 +1,5 @@
 import type { SqlValue } from '@/device/device';
+import { groupPlayerFields } from '@/domain/backup/format';
 import type { HistoryFilter, MatchSummary } from '@/domain/history';
 import type { Series } from '@/domain/match';
 import { getNameKey } from '@/domain/names';
@@ -28,10 +29,8 @@ async function selectSummaries(
      FROM match WHERE ${condition}`,
     params,
   );
-  return rows.map(({ player1Name, player2Name, score1, score2, series, ...row }) => ({
-    ...row,
-    names: { 1: player1Name, 2: player2Name },
-    scores: { 1: score1, 2: score2 },
+  return rows.map(({ series, ...row }) => ({
+    ...groupPlayerFields(row),
     series: series === null ? null : (JSON.parse(series) as Series),
   }));
 }

@@ -1,5 +1,5 @@
 import type { SqlValue } from '@/device/device';
-import { convertRecordToMatch, type MatchRecord } from '@/domain/backup/format';
+import { groupPlayerFields, type MatchRecord } from '@/domain/backup/format';
 import type { FinishedMatch, Match } from '@/domain/match';
 
 import type { Sql } from './sql';
@@ -68,7 +68,7 @@ export async function selectMatches(
   params: SqlValue[] = [],
 ): Promise<Match[]> {
   const records = await selectRecordsJson(sql, condition, params);
-  return records.map((json) => convertRecordToMatch(JSON.parse(json) as MatchRecord));
+  return records.map((json) => groupPlayerFields(JSON.parse(json) as MatchRecord));
 }
 
 export async function loadUnfinishedMatch(sql: Sql): Promise<Match | null> {

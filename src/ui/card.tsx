@@ -8,7 +8,7 @@ type Props = Readonly<{ children: ReactNode; testID?: string }>;
 export function Card({ children, testID }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <View testID={testID} style={[styles.card, styles.padded]}>
+    <View testID={testID} style={styles.card}>
       {children}
     </View>
   );
@@ -41,8 +41,12 @@ export function CardRow({ isFirst, isLast, children }: CardRowProps): ReactNode 
 }
 
 const useStyles = createStyleHook((theme) => ({
-  card: { borderRadius: RADIUS.card, backgroundColor: theme.surface },
-  padded: { gap: SPACE.s, padding: SPACE.l },
+  card: {
+    gap: SPACE.s,
+    padding: SPACE.l,
+    borderRadius: RADIUS.card,
+    backgroundColor: theme.surface,
+  },
   row: { overflow: 'hidden', backgroundColor: theme.surface },
   first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },

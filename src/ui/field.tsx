@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { useAnnouncement } from './announcement';
-import { Text } from './text';
+import { MAX_FONT_SCALE, Text } from './text';
 import { createStyleHook, RADIUS, SPACE, useTheme } from './theme';
 
 type LabelProps = Readonly<{ label: string; dotColor?: string }>;
@@ -58,7 +58,7 @@ export function Input({ label, isInvalid = false, style, ...props }: InputProps)
       autoCorrect={false}
       // In landscape, Android would otherwise replace the screen with a full-screen editor.
       disableFullscreenUI
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={theme.mutedText}
       {...props}
       style={[styles.input, isInvalid && styles.invalid, style]}

@@ -6,7 +6,7 @@ import { createStyleHook, DISPLAY_FONT } from './theme';
 /** The font scale limit for text in a row of fixed height, such as a header or a key. */
 export const COMPACT_FONT_SCALE = 1.2;
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 type Props = TextProps &
   Readonly<{

@@ -5,7 +5,7 @@ import type { Match } from '../match';
 import { parseNames } from '../names';
 import { parseTarget } from '../target';
 import { findConsistencyError } from './consistency';
-import { BACKUP_VERSION, convertRecordToMatch, type Backup } from './format';
+import { BACKUP_VERSION, groupPlayerFields, type Backup } from './format';
 import { bodySchema, headerSchema, matchNamesSchema, matchRecordSchema } from './schema';
 
 const MAX_QUOTED_LENGTH = 40;
@@ -31,7 +31,7 @@ function parseShape<Schema extends v.GenericSchema>(
 
 function parseMatch(input: unknown): Result<Match, string> {
   return parseShape(matchRecordSchema, input).andThen((record) => {
-    const match = convertRecordToMatch({
+    const match = groupPlayerFields({
       ...record,
       startingTarget: record.startingTarget ?? record.target,
     });

@@ -6,7 +6,7 @@ import { BAGS_PER_ROUND, getBagPoints } from './cornhole';
 /** One player's bags summed over `roundCount` rounds. */
 export type BagTotals = Bags & Readonly<{ roundCount: number }>;
 
-type CornholeAverages = Readonly<{
+export type CornholeAverages = Readonly<{
   /** Before cancellation. */
   pointsPerRound: number | null;
   /** A fraction from 0 to 1. */

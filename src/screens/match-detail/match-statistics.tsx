@@ -6,7 +6,8 @@ import { getDartsStatistics } from '@/domain/games/darts-statistics';
 import { isScoredByVisits, type Match, type VisitMatch } from '@/domain/match';
 import { mapPlayers } from '@/domain/player';
 
-import { formatAverage, formatCount, formatPercentage, NO_VALUE } from '../shared/format';
+import { createCornholeAverageRows } from '../shared/cornhole-rows';
+import { formatAverage, formatCount, NO_VALUE } from '../shared/format';
 import { createTableRow, PlayerTable, type PlayerTableRow } from '../shared/player-table';
 
 function createDartsRows(match: VisitMatch): PlayerTableRow[] {
@@ -30,13 +31,7 @@ function createDartsRows(match: VisitMatch): PlayerTableRow[] {
 function createCornholeRows(match: Match): PlayerTableRow[] {
   const all = mapPlayers((player) => getCornholeStatistics(match.rounds, player));
   return [
-    createTableRow(
-      'Points per round',
-      all,
-      ({ pointsPerRound }) => formatAverage(pointsPerRound),
-      'detail-average',
-    ),
-    createTableRow('Bags in', all, ({ bagsInShare }) => formatPercentage(bagsInShare)),
+    ...createCornholeAverageRows(all, 'detail-average'),
     createTableRow('Four-baggers', all, ({ fourBaggerCount }) => fourBaggerCount),
   ];
 }

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GAMES } from '@/domain/games/catalog';
-import { getLeader, type ByPlayer } from '@/domain/player';
+import { type ByPlayer } from '@/domain/player';
 import type { RivalryRecord } from '@/domain/rivalry';
 import { accumulateWins, findRuns, type Run } from '@/domain/timeline';
 import { Card, RowCard } from '@/ui/card';
@@ -14,13 +14,7 @@ import { SPACE } from '@/ui/theme';
 
 import { RecentResults } from './recent-results';
 import { RivalryTable } from './rivalry-table';
-import {
-  formatCount,
-  formatScore,
-  formatScoreline,
-  isolateName,
-  joinDetails,
-} from '../shared/format';
+import { formatCount, formatRecordParts, formatScoreline, joinDetails } from '../shared/format';
 import { LeadChart } from '../shared/lead-chart';
 import { ScoreCard } from '../shared/score-card';
 
@@ -32,7 +26,7 @@ export const RivalryOverview = memo(function RivalryOverview({ names, record }: 
   const wins = timeline.at(-1);
   if (!wins || !biggestWin) return null;
 
-  const leader = getLeader(wins);
+  const [recordPrefix, recordScore] = formatRecordParts(names, wins);
   const streaks = findRuns(timeline);
   const formatStreak = ({ player, length }: Run): string =>
     `${formatCount(length, 'win')} by ${names[player]}`;
@@ -44,9 +38,9 @@ export const RivalryOverview = memo(function RivalryOverview({ names, record }: 
       </RowCard>
       <Card>
         <Text preset="strong" role="heading">
-          {leader ? `${isolateName(names[leader])} leads ` : 'Level at '}
+          {recordPrefix}
           <Text preset="strong" testID="rivalry-record">
-            {formatScore(wins, leader ?? 1)}
+            {recordScore}
           </Text>
         </Text>
         <LeadChart timeline={timeline} names={names} stepName="match" />

@@ -7,7 +7,8 @@ import { getLeader, mapPlayers, type ByPlayer } from '@/domain/player';
 import type { RivalryRecord, RivalryTotals } from '@/domain/rivalry';
 import { useRivalryTotals } from '@/state/queries';
 
-import { formatAverage, formatPercentage } from '../shared/format';
+import { createCornholeAverageRows } from '../shared/cornhole-rows';
+import { formatAverage } from '../shared/format';
 import { createTableRow, PlayerTable, type PlayerTableRow } from '../shared/player-table';
 
 function createWinRows(
@@ -41,15 +42,7 @@ function createDartsRows({ darts }: RivalryTotals): PlayerTableRow[] {
 function createCornholeRows({ bags }: RivalryTotals): PlayerTableRow[] {
   if (bags[1].roundCount === 0) return [];
   const averages = mapPlayers((player) => getCornholeAverages(bags[player]));
-  return [
-    createTableRow(
-      'Points per round',
-      averages,
-      ({ pointsPerRound }) => formatAverage(pointsPerRound),
-      'cornhole-average',
-    ),
-    createTableRow('Bags in', averages, ({ bagsInShare }) => formatPercentage(bagsInShare)),
-  ];
+  return createCornholeAverageRows(averages, 'cornhole-average');
 }
 
 type Props = Readonly<{ names: ByPlayer<string>; record: RivalryRecord }>;

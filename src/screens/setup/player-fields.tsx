@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getNameKey, isSameName, parseNames, type NameError } from '@/domain/names';
+import { cleanName, getNameKey, isSameName, parseNames, type NameError } from '@/domain/names';
 import { PLAYERS, type ByPlayer, type Player } from '@/domain/player';
 import { usePairWins, useRecentNames } from '@/state/queries';
 import { OptionButton } from '@/ui/choice';
@@ -25,7 +25,7 @@ export function PlayerFields({ names, error, onChange }: Props): ReactNode {
   const suggestions = useRecentNames()
     .filter((name) => !PLAYERS.some((player) => isSameName(name, names[player])))
     .slice(0, MAX_CHIP_COUNT);
-  const blankPlayer = PLAYERS.find((player) => names[player].trim() === '');
+  const blankPlayer = PLAYERS.find((player) => cleanName(names[player]) === '');
 
   /** Completes the name being typed; otherwise fills a blank field, or replaces a full one. */
   function applySuggestion(name: string): void {

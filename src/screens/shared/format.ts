@@ -50,12 +50,21 @@ export function formatPercentage(fraction: number | null): string {
   return fraction === null ? NO_VALUE : `${Math.round(fraction * 100)}%`;
 }
 
+/** Returns the two parts of `formatRecord`, such as "Sam leads " and "18 – 14". */
+export function formatRecordParts(
+  names: ByPlayer<string>,
+  wins: ByPlayer<number>,
+): [prefix: string, score: string] {
+  const leader = getLeader(wins);
+  return [
+    leader ? `${isolateName(names[leader])} leads ` : 'Level at ',
+    formatScore(wins, leader ?? 1),
+  ];
+}
+
 /** Formats as "Sam leads 18 – 14" or "Level at 3 – 3". */
 export function formatRecord(names: ByPlayer<string>, wins: ByPlayer<number>): string {
-  const leader = getLeader(wins);
-  return leader
-    ? `${isolateName(names[leader])} leads ${formatScore(wins, leader)}`
-    : `Level at ${formatScore(wins)}`;
+  return formatRecordParts(names, wins).join('');
 }
 
 export function formatGame(match: Match): string {
